@@ -1,0 +1,2 @@
+// Replaces global.css, whose compiled styles jest-setup.ts injects.
+module.exports = {};
