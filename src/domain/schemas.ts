@@ -127,3 +127,6 @@ export type TriggerTag = z.infer<typeof triggerTagSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type Tone = Settings['tone'];
 export type AppData = z.infer<typeof appDataSchema>;
+export type CollectionName = Exclude<keyof AppData, 'settings'>;
+
+export const COLLECTION_NAMES = appDataSchema.keyof().exclude(['settings']).options;
