@@ -1,5 +1,7 @@
 import type { KeyValueStore } from './key-value-store';
 
+export const RAW_DATA_FORMAT = 'daymark-raw-data';
+
 /** Returns every readable value, unparsed, and the keys whose read failed. Rejects when the keys cannot be listed. */
 export async function serializeRawData(store: KeyValueStore): Promise<string> {
   const values: Record<string, string> = {};
@@ -10,5 +12,5 @@ export async function serializeRawData(store: KeyValueStore): Promise<string> {
     if (value === null) unreadableKeys.push(key);
     else values[key] = value;
   }
-  return JSON.stringify({ format: 'daymark-raw-data', values, unreadableKeys }, null, 2);
+  return JSON.stringify({ format: RAW_DATA_FORMAT, values, unreadableKeys }, null, 2);
 }
