@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
@@ -47,6 +47,16 @@ const UNSUPPORTED_INTL_PROPERTIES = [
   'supportedValuesOf',
 ];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
+const RESTRICTED_PROPERTIES = [
+  { property: 'toSorted', message: HERMES_MESSAGE },
+  { property: 'groupBy', message: HERMES_MESSAGE },
+  ...UNSUPPORTED_INTL_PROPERTIES.map((property) => ({ object: 'Intl', property, message: HERMES_MESSAGE })),
+  ...NETWORK_GLOBALS.map((property) => ({
+    object: 'globalThis',
+    property,
+    message: 'Daymark does not use the network.',
+  })),
+];
 
 const restrictImports = (...patterns) => ({
   'no-restricted-imports': ['error', { paths: [NATIVE_OVERLAY_IMPORTS], patterns }],
@@ -100,15 +110,8 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: HERMES_MESSAGE },
-        { property: 'groupBy', message: HERMES_MESSAGE },
+        ...RESTRICTED_PROPERTIES,
         { property: 'formatToParts', message: 'Hermes on iOS lacks NumberFormat.formatToParts.' },
-        ...UNSUPPORTED_INTL_PROPERTIES.map((property) => ({ object: 'Intl', property, message: HERMES_MESSAGE })),
-        ...NETWORK_GLOBALS.map((property) => ({
-          object: 'globalThis',
-          property,
-          message: 'Daymark does not use the network.',
-        })),
       ],
       'no-restricted-syntax': [
         'error',
@@ -117,6 +120,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/services/device/**'], ignores: TEST_FILES, rules: restrictImports(DEVELOPMENT_IMPORTS) },
+  // The clock calls DateTimeFormat.formatToParts, which Hermes implements on both platforms.
+  {
+    files: ['src/services/device/clock.ts'],
+    rules: { 'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES] },
+  },
   {
     files: ['src/{domain,storage,backup}/**'],
     ignores: TEST_FILES,
