@@ -3,7 +3,7 @@ import { Buffer } from 'node:buffer';
 import type { KeyValueStore } from '@/storage/key-value-store';
 
 /** Android writes a row above this size and then cannot read it. */
-export const MAX_READABLE_ROW_BYTES = 2 * 1024 * 1024;
+const MAX_READABLE_ROW_BYTES = 2 * 1024 * 1024;
 
 interface WriteFailure {
   /** The number of key writes and removals that succeed first. Defaults to 0. */
