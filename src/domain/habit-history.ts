@@ -30,11 +30,19 @@ export interface HabitHistory {
   lastUseDate: LocalDate;
 }
 
+/** Use logs of one date are usually adjacent, so the map is accessed only where the date changes. Any order is correct. */
 function sumAmountsByDate(useLogs: readonly UseLog[]): Map<LocalDate, number> {
   const amountByDate = new Map<LocalDate, number>();
-  for (const { at, amount } of useLogs) {
-    const date = getLocalDate(at);
-    amountByDate.set(date, (amountByDate.get(date) ?? 0) + amount);
+  let index = 0;
+  let useLog = useLogs[index];
+  while (useLog !== undefined) {
+    const date = getLocalDate(useLog.at);
+    let amountSum = amountByDate.get(date) ?? 0;
+    while (useLog?.at.startsWith(date)) {
+      amountSum += useLog.amount;
+      useLog = useLogs[++index];
+    }
+    amountByDate.set(date, amountSum);
   }
   return amountByDate;
 }
