@@ -71,6 +71,8 @@ module.exports = defineConfig([
   },
   prettierConfig,
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  // nativewind/preset has no module declaration.
+  { files: ['tailwind.config.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     rules: {
       eqeqeq: 'error',

@@ -12,6 +12,9 @@ const transformedPackages = [
   '@date-fns/utc',
   '@reduxjs/toolkit',
   'immer',
+  'emoji-regex',
+  'react-error-boundary',
+  'colord',
   'react-redux',
 ];
 
@@ -21,7 +24,7 @@ const createProject = (platform) => ({
   testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
     ],
