@@ -70,3 +70,12 @@ export function calculateMilestoneProgress(
   const progress = (elapsedMs / MS_PER_DAY - previousDayCount) / (nextMilestone.dayCount - previousDayCount);
   return Math.min(1, Math.max(0, progress));
 }
+
+/** Returns the milestones up to Conquered, or up to the next one when `reachedCount` is already past it. */
+export function listMilestones(streakStartAt: Timestamp, reachedCount: number): Milestone[] {
+  const milestoneCount = Math.max(
+    getMilestoneRange(streakStartAt, CONQUERED_DAY_COUNT).reachedMilestones.length,
+    reachedCount + 1,
+  );
+  return Array.from({ length: milestoneCount }, (_, index) => getMilestone(streakStartAt, index));
+}

@@ -1,0 +1,21 @@
+import type { Grade } from '@/domain/grade';
+import type { HabitMode } from '@/domain/schemas';
+
+/** Follows a duration. Time spent cutting back is never called clean time. */
+export function getStreakLabel(mode: HabitMode): string {
+  return mode === 'quit' ? 'clean' : 'cutting back';
+}
+
+/** Replaces the ASCII hyphen with a minus sign. */
+export function formatGrade(grade: Grade): string {
+  return grade.replace('-', '−');
+}
+
+export function formatSpokenGrade(grade: Grade): string {
+  return `Grade ${grade.replace('-', ' minus').replace('+', ' plus')}`;
+}
+
+/** `1 of 2 glasses`. The unit follows the limit, so the user's own label needs no singular form. */
+export function formatAmountOfLimit(amount: number, dailyLimit: number | null, unitLabel: string | null): string {
+  return `${amount} of ${dailyLimit} ${unitLabel}`;
+}

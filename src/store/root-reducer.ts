@@ -1,0 +1,22 @@
+import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { Services } from '@/services/services';
+import type { AppDataRepository } from '@/storage/app-data-repository';
+
+import { dataSlice } from './data-slice';
+import { deviceSlice } from './device-slice';
+import { persistenceSlice } from './persistence-slice';
+import type { SerialQueue } from './serial-queue';
+import { uiSlice } from './ui-slice';
+
+export const rootReducer = combineSlices(dataSlice, deviceSlice, persistenceSlice, uiSlice);
+
+export interface StoreDependencies {
+  services: Services;
+  repository: AppDataRepository;
+  saveQueue: SerialQueue;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreDependencies, UnknownAction>;
