@@ -1,0 +1,15 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_GAP } from '@/constants/theme';
+
+/** Actions pinned below the scrolling content, above the bottom safe area. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="gap-2.5 px-4 pt-2.5" style={{ paddingBottom: insets.bottom + CONTENT_GAP }}>
+      {children}
+    </View>
+  );
+}

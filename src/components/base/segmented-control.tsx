@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '@/hooks/use-services';
+
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { haptics } = useServices();
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-control bg-cardRaised px-[3px]">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.accessibilityLabel ?? option.label}
+            aria-checked={isSelected}
+            onPress={() => {
+              haptics.play('selection');
+              onChange(option.value);
+            }}
+            className="min-h-11 min-w-11 grow py-[3px]"
+          >
+            <View
+              className={`grow items-center justify-center rounded-[11px] px-1.5 py-1 ${isSelected ? 'bg-primary' : 'bg-primary/0'}`}
+            >
+              <AppText variant="dataStrong" color={isSelected ? 'onPrimary' : 'foregroundMuted'}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { FONT_FAMILIES, getMaxFontScale, TEXT_VARIANTS } from '@/constants/typography';
+import { useTheme } from '@/hooks/use-theme';
+
+/** A sheet moves above the keyboard only for its own text input component. */
+export const IsInsideSheetContext = createContext(false);
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className' | 'onFocus' | 'onBlur'> {
+  'aria-label': string;
+  isInvalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextBox({ isInvalid = false, leading, trailing, ...inputProps }: TextBoxProps): ReactElement {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const validBorderColor = isFocused ? colors.link : colors.outline;
+
+  return (
+    <View
+      className="flex-row items-center gap-2 rounded-control border bg-cardRaised px-3.5"
+      style={{ borderColor: isInvalid ? colors.relapse : validBorderColor }}
+    >
+      {leading}
+      <Input
+        placeholderTextColor={colors.foregroundMuted}
+        maxFontSizeMultiplier={getMaxFontScale('body')}
+        autoComplete="off"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, inputProps.multiline && styles.multilineInput, { color: colors.foreground }]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    paddingVertical: 12,
+    fontFamily: FONT_FAMILIES.sans,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+  multilineInput: { minHeight: 88, maxHeight: 200, textAlignVertical: 'top' },
+});
