@@ -1,0 +1,3 @@
+export function WeekStrip(_: { overview: unknown }): null {
+  return null;
+}

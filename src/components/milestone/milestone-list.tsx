@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/base/app-text';
+import { NotchedBar } from '@/components/base/notched-bar';
+import { TimelineItem, type TimelineState } from '@/components/base/timeline-item';
+import { useMilestoneProgress } from '@/components/habit/use-milestone-progress';
+import type { HabitSummary } from '@/domain/habit-summary';
+import { CONQUERED_MILESTONE_KEY, getMilestoneTimestamp, listMilestones } from '@/domain/milestones';
+import { getLocalDate } from '@/domain/time/timestamp';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTheme } from '@/hooks/use-theme';
+
+function NextMilestoneProgress({ summary }: { summary: HabitSummary }): ReactElement {
+  const { colors } = useTheme();
+  const { progress, remainingText } = useMilestoneProgress(summary);
+  return (
+    <View className="gap-2">
+      <AppText variant="caption" color="foregroundMuted">
+        {remainingText} to go
+      </AppText>
+      <NotchedBar progress={progress} color={colors.highlight} />
+    </View>
+  );
+}
+
+function getTimelineState(index: number, reachedCount: number): TimelineState {
+  if (index < reachedCount) return 'reached';
+  return index === reachedCount ? 'next' : 'later';
+}
+
+/** The current streak's milestones, each with the date on which it was or will be reached. */
+export function MilestoneList({ summary }: { summary: HabitSummary }): ReactElement {
+  const { formatMilestone, formatRelativeDate } = useFormatter();
+  const { streakStartAt, reachedMilestones } = summary;
+  const milestones = listMilestones(streakStartAt, reachedMilestones.length);
+
+  return (
+    <View>
+      {milestones.map((milestone, index) => {
+        const state = getTimelineState(index, reachedMilestones.length);
+        return (
+          <TimelineItem key={milestone.key} state={state} isLast={index === milestones.length - 1}>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <AppText variant="heading">{formatMilestone(milestone)}</AppText>
+              <AppText variant="data" color={state === 'reached' ? 'clean' : 'foregroundMuted'}>
+                {formatRelativeDate(getLocalDate(getMilestoneTimestamp(streakStartAt, milestone)))}
+              </AppText>
+            </View>
+            {milestone.key === CONQUERED_MILESTONE_KEY && (
+              <AppText variant="captionStrong" color="conquered">
+                Conquered
+              </AppText>
+            )}
+            {state === 'next' && <NextMilestoneProgress summary={summary} />}
+          </TimelineItem>
+        );
+      })}
+    </View>
+  );
+}

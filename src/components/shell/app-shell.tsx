@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { ThemeProvider } from '@/components/base/theme-provider';
+import { LockGate } from '@/components/lock/lock-gate';
+import { MilestoneWatcher } from '@/components/milestone/milestone-watcher';
+import { OverlayProvider } from '@/components/overlay/overlay-provider';
+import { ToastHost } from '@/components/overlay/toast-host';
+import { DeepLinkHandler } from '@/navigation/deep-link-handler';
+import { NavigationRoot } from '@/navigation/navigation-root';
+import { RootNavigator } from '@/navigation/root-navigator';
+import { RecoveryScreen } from '@/screens/recovery-screen';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectSettings } from '@/store/selectors';
+import { syncDeviceState } from '@/store/sync-device-state';
+
+import { SaveFailureBanner } from './save-failure-banner';
+
+/** Everything that needs the store. The error boundary is inside it, so unsaved changes survive a render error. */
+export function AppShell(): ReactElement {
+  const dispatch = useAppDispatch();
+  const theme = useAppSelector((state) => selectSettings(state).theme);
+  useEffect(() => dispatch(syncDeviceState()), [dispatch]);
+
+  return (
+    <ThemeProvider theme={theme}>
+      <ErrorBoundary FallbackComponent={RecoveryScreen}>
+        <NavigationRoot>
+          <LockGate>
+            <SaveFailureBanner>
+              <OverlayProvider topLayer={<ToastHost />}>
+                <RootNavigator />
+                <DeepLinkHandler />
+                <MilestoneWatcher />
+              </OverlayProvider>
+            </SaveFailureBanner>
+          </LockGate>
+        </NavigationRoot>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}

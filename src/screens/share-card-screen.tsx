@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/base/screen';
+import { ScreenHeader } from '@/components/base/screen-header';
+
+export function ShareCardScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="ShareCard" />
+    </Screen>
+  );
+}

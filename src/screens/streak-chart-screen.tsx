@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/base/screen';
+import { ScreenHeader } from '@/components/base/screen-header';
+
+export function StreakChartScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="StreakChart" />
+    </Screen>
+  );
+}

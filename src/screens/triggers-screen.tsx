@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/base/screen';
+import { ScreenHeader } from '@/components/base/screen-header';
+
+export function TriggersScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Triggers" />
+    </Screen>
+  );
+}
