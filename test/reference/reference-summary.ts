@@ -2,7 +2,7 @@
 import type { HabitRecords } from '@/domain/habit-history';
 import type { Habit } from '@/domain/schemas';
 
-export interface SummaryInput {
+interface SummaryInput {
   habit: Habit;
   records: HabitRecords;
   now: string;
