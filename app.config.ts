@@ -32,7 +32,7 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     deploymentTarget: '17.0',
     config: { usesNonExemptEncryption: false },
-    // SharedContainer.swift derives the same name from the bundle identifier.
+    // AppGroup.swift derives the same name from the bundle identifier.
     entitlements: { 'com.apple.security.application-groups': [`group.${variant.applicationId}`] },
   },
   android: {
@@ -65,6 +65,8 @@ const config: ExpoConfig = {
     ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
     './plugins/with-async-storage-size',
     './plugins/with-offline-android-release',
+    './plugins/with-voice-shortcuts',
+    '@bacons/apple-targets',
   ],
 };
 
