@@ -26,7 +26,9 @@ function createSnapshotHabit(habit, records = NO_RECORDS, now = NOW) {
 function createFixtureSnapshot(isLockEnabled) {
   const vaping = buildHabit({ startAt: getTimestampBefore({ days: 47, hours: 13 }) });
   const wine = buildHabit({ id: WINE_ID, name: 'Wine', emoji: '🍷', color: '#B377FF', mode: 'cutback' });
-  const resets = [{ days: 5 }, { hours: 9 }].map((age) => buildReset({ habitId: WINE_ID, at: getTimestampBefore(age) }));
+  const resets = [{ days: 5 }, { hours: 9 }].map((age) =>
+    buildReset({ habitId: WINE_ID, at: getTimestampBefore(age) }),
+  );
   return buildSnapshot({
     habits: [createSnapshotHabit(vaping), createSnapshotHabit(wine, { ...NO_RECORDS, resets })],
     mergedEventIds: ['00000000-0000-4000-a000-000000000001'],
@@ -72,7 +74,9 @@ describe('buildSnapshotHabit', () => {
   });
 
   it('schedules Conquered at the 5-year milestone', () => {
-    const { conqueredAtMs, milestones } = createSnapshotHabit(buildHabit({ startAt: getTimestampBefore({ days: 1824 }) }));
+    const { conqueredAtMs, milestones } = createSnapshotHabit(
+      buildHabit({ startAt: getTimestampBefore({ days: 1824 }) }),
+    );
     expect([conqueredAtMs, milestones[0].atMs]).toEqual([NOW_MS + MS_PER_DAY, NOW_MS + MS_PER_DAY]);
   });
 
