@@ -7,9 +7,11 @@ import type { Services } from '@/services/services';
 import type { AppDataRepository } from '@/storage/app-data-repository';
 
 import { setNow } from './device-slice';
+import { confirmCommit } from './persistence-slice';
 import { saveLatestAppData } from './persistence-thunks';
 import { rootReducer, type AppDispatch, type RootState, type StoreDependencies } from './root-reducer';
 import { createSerialQueue } from './serial-queue';
+import { syncSurfaces } from './sync-surfaces';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -21,7 +23,12 @@ interface StoreOptions {
 }
 
 export function createAppStore({ services, repository, storedAppData }: StoreOptions): AppStore {
-  const dependencies: StoreDependencies = { services, repository, saveQueue: createSerialQueue() };
+  const dependencies: StoreDependencies = {
+    services,
+    repository,
+    saveQueue: createSerialQueue(),
+    surfaceQueue: createSerialQueue(),
+  };
   const locale = services.getLocale();
   const appData = storedAppData ?? createInitialAppData(locale.currencyCode, services.createId);
 
@@ -34,6 +41,7 @@ export function createAppStore({ services, repository, storedAppData }: StoreOpt
       await dispatch(saveLatestAppData());
     },
   });
+  listeners.startListening({ actionCreator: confirmCommit, effect: (_, { dispatch }) => dispatch(syncSurfaces()) });
 
   return configureStore({
     reducer: rootReducer,

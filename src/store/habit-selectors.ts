@@ -65,6 +65,7 @@ export function selectHabitTone(state: RootState, habit: Habit): Tone {
 
 /** Returns the first unarchived habit whose highest reached milestone has not been seen. */
 export function selectOverviewToCelebrate(state: RootState): HabitOverview | null {
+  if (state.surfaces.isMergePending) return null;
   for (const { id } of selectActiveHabits(state)) {
     const overview = selectHabitOverview(state, id);
     const milestone = overview?.summary.reachedMilestones.at(-1);

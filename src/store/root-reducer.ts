@@ -7,14 +7,16 @@ import { dataSlice } from './data-slice';
 import { deviceSlice } from './device-slice';
 import { persistenceSlice } from './persistence-slice';
 import type { SerialQueue } from './serial-queue';
+import { surfacesSlice } from './surfaces-slice';
 import { uiSlice } from './ui-slice';
 
-export const rootReducer = combineSlices(dataSlice, deviceSlice, persistenceSlice, uiSlice);
+export const rootReducer = combineSlices(dataSlice, deviceSlice, persistenceSlice, surfacesSlice, uiSlice);
 
 export interface StoreDependencies {
   services: Services;
   repository: AppDataRepository;
   saveQueue: SerialQueue;
+  surfaceQueue: SerialQueue;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -52,6 +52,7 @@ export function startSurfaceSync(): AppThunk<Unsubscribe> {
       if (activity === 'active') requestSync();
     };
 
+    dispatch(setMergePending(true));
     requestSync();
     const subscriptions = [appLifecycle.subscribe(handleActivity), eventQueue.subscribe(requestSync)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

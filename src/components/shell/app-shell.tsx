@@ -13,6 +13,7 @@ import { RecoveryScreen } from '@/screens/recovery-screen';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSettings } from '@/store/selectors';
 import { syncDeviceState } from '@/store/sync-device-state';
+import { startSurfaceSync } from '@/store/sync-surfaces';
 
 import { SaveFailureBanner } from './save-failure-banner';
 
@@ -21,6 +22,7 @@ export function AppShell(): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => selectSettings(state).theme);
   useEffect(() => dispatch(syncDeviceState()), [dispatch]);
+  useEffect(() => dispatch(startSurfaceSync()), [dispatch]);
 
   return (
     <ThemeProvider theme={theme}>
