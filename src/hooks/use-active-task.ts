@@ -4,12 +4,13 @@ import { useAppDispatch } from '@/store/hooks';
 import { beginTask, endTask } from '@/store/ui-slice';
 
 /** Marks the calling component as unfinished work: celebrations wait for it, and unlocking returns to it. */
-export function useActiveTask(): void {
+export function useActiveTask(isActive = true): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
+    if (!isActive) return;
     dispatch(beginTask());
     return () => {
       dispatch(endTask());
     };
-  }, [dispatch]);
+  }, [isActive, dispatch]);
 }

@@ -5,12 +5,13 @@ import type { AppDataRepository } from '@/storage/app-data-repository';
 
 import { dataSlice } from './data-slice';
 import { deviceSlice } from './device-slice';
+import { lockSlice } from './lock-slice';
 import { persistenceSlice } from './persistence-slice';
 import type { SerialQueue } from './serial-queue';
 import { surfacesSlice } from './surfaces-slice';
 import { uiSlice } from './ui-slice';
 
-export const rootReducer = combineSlices(dataSlice, deviceSlice, persistenceSlice, surfacesSlice, uiSlice);
+export const rootReducer = combineSlices(dataSlice, deviceSlice, lockSlice, persistenceSlice, surfacesSlice, uiSlice);
 
 export interface StoreDependencies {
   services: Services;

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -13,12 +15,16 @@ interface ListRowProps {
   value?: string;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Shows a spinner instead of the chevron. */
+  isBusy?: boolean;
 }
 
-export function ListRow({ icon, title, description, value, onPress, isDisabled }: ListRowProps): ReactElement {
+export function ListRow({ icon, title, description, value, onPress, isDisabled, isBusy }: ListRowProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={[title, value, description].filter(Boolean).join(', ')}
+      aria-busy={isBusy}
       disabled={isDisabled}
       onPress={onPress}
       className="min-h-[54px] flex-row items-center gap-3 py-2.5"
@@ -39,7 +45,11 @@ export function ListRow({ icon, title, description, value, onPress, isDisabled }
           </AppText>
         )}
       </View>
-      <Icon name="chevron-right" size={18} color="foregroundMuted" />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.link} />
+      ) : (
+        <Icon name="chevron-right" size={18} color="foregroundMuted" />
+      )}
     </Touchable>
   );
 }

@@ -30,6 +30,11 @@ export function AppLoader(): ReactElement | null {
   }, [services, repository, attemptIndex]);
 
   useEffect(() => {
+    // A failed deletion is repeated at the next launch.
+    services.fileExporter.deleteExportedFiles().catch(() => undefined);
+  }, [services]);
+
+  useEffect(() => {
     if (isReady) services.hideSplashScreen();
   }, [isReady, services]);
 

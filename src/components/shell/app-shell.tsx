@@ -3,6 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { ThemeProvider } from '@/components/base/theme-provider';
 import { LockGate } from '@/components/lock/lock-gate';
+import { ReturnHomeOnLock } from '@/components/lock/return-home-on-lock';
+import { useLockSync } from '@/components/lock/use-lock-sync';
 import { MilestoneWatcher } from '@/components/milestone/milestone-watcher';
 import { OverlayProvider } from '@/components/overlay/overlay-provider';
 import { ToastHost } from '@/components/overlay/toast-host';
@@ -22,6 +24,7 @@ export function AppShell(): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => selectSettings(state).theme);
   useEffect(() => dispatch(syncDeviceState()), [dispatch]);
+  useLockSync();
   useEffect(() => dispatch(startSurfaceSync()), [dispatch]);
 
   return (
@@ -32,6 +35,7 @@ export function AppShell(): ReactElement {
             <SaveFailureBanner>
               <OverlayProvider topLayer={<ToastHost />}>
                 <RootNavigator />
+                <ReturnHomeOnLock />
                 <DeepLinkHandler />
                 <MilestoneWatcher />
               </OverlayProvider>
