@@ -1,5 +1,5 @@
 import type { Habit } from './schemas';
-import { countDaysBetween, type LocalDate } from './time/local-date';
+import { addDaysToDate, countDaysBetween, type LocalDate } from './time/local-date';
 
 /** Returns the limit in force on `date`, or null for a quit habit. */
 export function getDailyLimit(habit: Habit, date: LocalDate): number | null {
@@ -23,4 +23,11 @@ export function sumDailyLimits(habit: Habit, firstDate: LocalDate, dayCount: num
 export function isOverLimit(habit: Habit, date: LocalDate, amount: number): boolean {
   const dailyLimit = getDailyLimit(habit, date);
   return dailyLimit !== null && amount > dailyLimit;
+}
+
+/** Returns `previousLimits` for a limit that changes on `today`: the current limit stays in force until yesterday. */
+export function appendPreviousLimit({ previousLimits, dailyLimit }: Habit, today: LocalDate): Habit['previousLimits'] {
+  const untilDate = addDaysToDate(today, -1);
+  if (dailyLimit === null || previousLimits.some((entry) => entry.untilDate === untilDate)) return previousLimits;
+  return [...previousLimits, { untilDate, dailyLimit }];
 }

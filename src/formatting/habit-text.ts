@@ -19,3 +19,10 @@ export function formatSpokenGrade(grade: Grade): string {
 export function formatAmountOfLimit(amount: number, dailyLimit: number | null, unitLabel: string | null): string {
   return `${amount} of ${dailyLimit} ${unitLabel}`;
 }
+
+/** Explains what moving the start earlier does to the relapse days that it passes. */
+export function formatConvertedResets(resetCount: number): string {
+  return resetCount === 1
+    ? 'A day that you marked as a relapse becomes a reset, and your streak counts from your latest reset.'
+    : `${resetCount} days that you marked as relapses become resets, and your streak counts from your latest reset.`;
+}

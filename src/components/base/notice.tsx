@@ -14,12 +14,19 @@ const KINDS = {
   },
 } as const;
 
-export function Notice({ text, kind = 'info' }: { text: string; kind?: keyof typeof KINDS }): ReactElement {
+interface NoticeProps {
+  text: string;
+  kind?: keyof typeof KINDS;
+  /** Limits text scaling, so that a notice outside the scrolling content cannot fill the screen. */
+  isPinned?: boolean;
+}
+
+export function Notice({ text, kind = 'info', isPinned = false }: NoticeProps): ReactElement {
   const { icon, iconColor, textColor, className } = KINDS[kind];
   return (
     <View className={`flex-row items-center gap-3 rounded-control border px-3.5 py-3 ${className}`}>
       <Icon name={icon} size={18} color={iconColor} />
-      <AppText variant="caption" color={textColor} className="flex-1">
+      <AppText variant="caption" color={textColor} className="flex-1" {...(isPinned && { maxFontSizeMultiplier: 1.2 })}>
         {text}
       </AppText>
     </View>

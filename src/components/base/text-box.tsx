@@ -13,6 +13,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className'
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A form passes its field's ref, so that it can focus the first invalid input. */
+  ref?: (input: unknown) => void;
 }
 
 export function TextBox({ isInvalid = false, leading, trailing, ...inputProps }: TextBoxProps): ReactElement {

@@ -27,8 +27,11 @@ export function TextField<Values extends FieldValues, Output>({
   lengthLimit = Infinity,
   ...textBoxProps
 }: TextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const length = countCodePoints(field.value);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const length = countCodePoints(value);
 
   return (
     <Field
@@ -39,8 +42,9 @@ export function TextField<Values extends FieldValues, Output>({
     >
       <TextBox
         aria-label={label}
-        value={field.value}
-        onChangeText={field.onChange}
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
         isInvalid={fieldState.invalid}
         {...textBoxProps}
       />

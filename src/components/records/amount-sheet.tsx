@@ -7,8 +7,8 @@ import { DateTimeField } from '@/components/base/date-time-field';
 import { Sheet } from '@/components/overlay/sheet';
 import type { Habit, UseLog } from '@/domain/schemas';
 import type { Timestamp } from '@/domain/time/timestamp';
-import { useRecordId } from '@/hooks/use-record-id';
 import { useServices } from '@/hooks/use-services';
+import { useSubmitOnce } from '@/hooks/use-submit-once';
 import { readTimestamp } from '@/services/read-timestamp';
 
 import { AmountField } from './amount-field';
@@ -27,9 +27,8 @@ export interface AmountSheetProps {
 
 /** The Log Use sheet. */
 export function AmountSheet({ habit, useLog: record, calendarAt, onClose }: AmountSheetProps): ReactElement {
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
   const logAmount = useLogAmount();
-  const id = useRecordId(record?.id);
 
   const schema = z.object({
     at: createTimeFieldSchema({ readNow: () => readTimestamp(clock), storedAt: record?.at }),
@@ -40,8 +39,8 @@ export function AmountSheet({ habit, useLog: record, calendarAt, onClose }: Amou
     defaultValues: { at: record?.at ?? calendarAt ?? null, amount: String(record?.amount ?? 1) },
   });
 
-  const saveUseLog = handleSubmit((values) => {
-    logAmount({ id, habitId: habit.id, ...values });
+  const saveUseLog = useSubmitOnce(handleSubmit, (values) => {
+    logAmount({ id: record?.id ?? createId(), habitId: habit.id, ...values });
     onClose();
   });
 
@@ -58,7 +57,7 @@ export function AmountSheet({ habit, useLog: record, calendarAt, onClose }: Amou
         collection="useLogs"
         record={record}
         addLabel="Log use"
-        onSubmit={() => void saveUseLog()}
+        onSubmit={saveUseLog}
         onClose={onClose}
       />
     </Sheet>

@@ -10,8 +10,8 @@ import { LIMITS } from '@/domain/limits';
 import { resetSchema, type Habit, type Reset } from '@/domain/schemas';
 import { getLocalDate, type Timestamp } from '@/domain/time/timestamp';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useRecordId } from '@/hooks/use-record-id';
 import { useServices } from '@/hooks/use-services';
+import { useSubmitOnce } from '@/hooks/use-submit-once';
 import { useUndoableDispatch } from '@/hooks/use-undoable-dispatch';
 import { readTimestamp } from '@/services/read-timestamp';
 import { logResets } from '@/store/data-slice';
@@ -32,10 +32,9 @@ export interface ResetSheetProps {
 }
 
 export function ResetSheet({ habit, reset, calendarAt, onClose }: ResetSheetProps): ReactElement {
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
   const { formatTimestamp } = useFormatter();
   const dispatchUndoable = useUndoableDispatch();
-  const id = useRecordId(reset?.id);
   const initialAt = reset?.at ?? calendarAt;
 
   const schema = z.object({
@@ -59,10 +58,13 @@ export function ResetSheet({ habit, reset, calendarAt, onClose }: ResetSheetProp
     onChange: (labels) => setValue('triggers', labels, { shouldDirty: true }),
   });
 
-  const saveReset = handleSubmit((values) => {
+  const saveReset = useSubmitOnce(handleSubmit, (values) => {
     const source = reset?.source ?? (calendarAt ? 'calendar' : 'app');
     dispatchUndoable(
-      logResets({ resets: [{ id, habitId: habit.id, ...values, source }], now: readTimestamp(clock) }),
+      logResets({
+        resets: [{ id: reset?.id ?? createId(), habitId: habit.id, ...values, source }],
+        now: readTimestamp(clock),
+      }),
       reset ? { title: 'Reset updated' } : (state) => selectResetToastText(state, habit.id),
     );
     onClose();
@@ -95,7 +97,7 @@ export function ResetSheet({ habit, reset, calendarAt, onClose }: ResetSheetProp
         record={reset}
         addLabel="Log reset"
         onSubmit={() => {
-          if (triggerEditor.commitCustomText()) void saveReset();
+          if (triggerEditor.commitCustomText()) saveReset();
         }}
         onClose={onClose}
       />

@@ -10,8 +10,8 @@ import { TextField } from '@/components/base/text-field';
 import { Sheet } from '@/components/overlay/sheet';
 import { LIMITS } from '@/domain/limits';
 import { urgeSchema, type Habit, type Urge } from '@/domain/schemas';
-import { useRecordId } from '@/hooks/use-record-id';
 import { useServices } from '@/hooks/use-services';
+import { useSubmitOnce } from '@/hooks/use-submit-once';
 import { useUndoableDispatch } from '@/hooks/use-undoable-dispatch';
 import { readTimestamp } from '@/services/read-timestamp';
 import { logUrge } from '@/store/data-slice';
@@ -34,10 +34,9 @@ export interface UrgeSheetProps {
 }
 
 export function UrgeSheet({ habit, urge, onClose }: UrgeSheetProps): ReactElement {
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
   const dispatchUndoable = useUndoableDispatch();
   const logNewUrge = useLogUrge(habit);
-  const id = useRecordId(urge?.id);
 
   const schema = z.object({
     at: createTimeFieldSchema({ readNow: () => readTimestamp(clock), storedAt: urge?.at }),
@@ -55,9 +54,9 @@ export function UrgeSheet({ habit, urge, onClose }: UrgeSheetProps): ReactElemen
     },
   });
 
-  const saveUrge = handleSubmit((values) => {
+  const saveUrge = useSubmitOnce(handleSubmit, (values) => {
     if (urge) dispatchUndoable(logUrge({ urge: { ...urge, ...values } }), { title: 'Urge updated' });
-    else logNewUrge({ id, habitId: habit.id, ...values, viaSos: false });
+    else logNewUrge({ id: createId(), habitId: habit.id, ...values, viaSos: false });
     onClose();
   });
 
@@ -97,13 +96,7 @@ export function UrgeSheet({ habit, urge, onClose }: UrgeSheetProps): ReactElemen
         isOptional
         multiline
       />
-      <RecordSheetActions
-        collection="urges"
-        record={urge}
-        addLabel="Log urge"
-        onSubmit={() => void saveUrge()}
-        onClose={onClose}
-      />
+      <RecordSheetActions collection="urges" record={urge} addLabel="Log urge" onSubmit={saveUrge} onClose={onClose} />
     </Sheet>
   );
 }
