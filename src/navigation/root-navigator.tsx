@@ -41,7 +41,14 @@ const ShareCard = createHabitScreen<'ShareCard'>(ShareCardScreen);
 export function RootNavigator(): ReactElement {
   const shouldReduceMotion = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: shouldReduceMotion ? 'fade' : 'default' }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: shouldReduceMotion ? 'fade' : 'default',
+        // Swiping back starts at the edge only, because the calendar and the chart use horizontal drags.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="HabitDetail" component={HabitDetail} />
       <Stack.Screen name="Calendar" component={Calendar} />
