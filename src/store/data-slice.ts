@@ -46,6 +46,7 @@ export const dataSlice = createSlice({
   reducers: {
     logResets: createUndoableReducer(recordEdits.logResets),
     logUse: createUndoableReducer(recordEdits.logUse),
+    updateUseLog: createUndoableReducer(recordEdits.updateUseLog),
     logUrge: createUndoableReducer(recordEdits.logUrge),
     saveJournalEntry: createUndoableReducer(recordEdits.saveJournalEntry),
     deleteRecord: createUndoableReducer(recordEdits.deleteRecord),
@@ -77,6 +78,7 @@ export const dataSlice = createSlice({
 export const {
   logResets,
   logUse,
+  updateUseLog,
   logUrge,
   saveJournalEntry,
   deleteRecord,

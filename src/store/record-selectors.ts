@@ -19,21 +19,50 @@ function groupByHabit<Item extends { habitId: string }>(records: readonly Item[]
   return groups;
 }
 
-function hasSameElements<Item>(first: readonly Item[], second: readonly Item[]): boolean {
-  return first.length === second.length && first.every((element, index) => element === second[index]);
+function startsWithElements<Item>(items: readonly Item[], prefix: readonly Item[]): boolean {
+  const { length } = prefix;
+  let index = 0;
+  while (index < length && items[index] === prefix[index]) index++;
+  return index === length;
+}
+
+function appendToGroups<Item extends { habitId: string }>(
+  previousGroups: Map<string, Item[]>,
+  appendedRecords: readonly Item[],
+): Map<string, Item[]> {
+  const groups = new Map(previousGroups);
+  groupByHabit(appendedRecords).forEach((group, habitId) => {
+    groups.set(habitId, groups.get(habitId)?.concat(group) ?? group);
+  });
+  return groups;
+}
+
+function regroupRecords<Item extends { habitId: string }>(
+  previousGroups: Map<string, Item[]>,
+  records: readonly Item[],
+): Map<string, Item[]> {
+  const groups = groupByHabit(records);
+  previousGroups.forEach((previousGroup, habitId) => {
+    const group = groups.get(habitId);
+    if (group?.length === previousGroup.length && startsWithElements(group, previousGroup)) {
+      groups.set(habitId, previousGroup);
+    }
+  });
+  return groups;
 }
 
 /** The returned selector keeps a habit's array reference until one of that habit's own records changes. */
 function createHabitRecordsSelector<Item extends { habitId: string }>(
   getCollection: (appData: AppData) => readonly Item[],
 ): HabitRecordsSelector<Item> {
-  let previousGroups = new Map<string, Item[]>();
+  let previousRecords: readonly Item[] = NO_RECORDS;
+  let groups = new Map<string, Item[]>();
   const getGroups = lruMemoize((records: readonly Item[]) => {
-    const groups = groupByHabit(records);
-    previousGroups.forEach((previousGroup, habitId) => {
-      if (hasSameElements(previousGroup, groups.get(habitId) ?? NO_RECORDS)) groups.set(habitId, previousGroup);
-    });
-    previousGroups = groups;
+    // Most changes append a record, and comparing references costs a fraction of grouping again.
+    groups = startsWithElements(records, previousRecords)
+      ? appendToGroups(groups, records.slice(previousRecords.length))
+      : regroupRecords(groups, records);
+    previousRecords = records;
     return groups;
   });
   return (state, habitId) => getGroups(getCollection(selectAppData(state))).get(habitId) ?? NO_RECORDS;

@@ -10,7 +10,7 @@ const KINDS = {
     icon: 'alert-triangle',
     iconColor: 'overLimit',
     textColor: 'foreground',
-    className: 'border-overLimit/50 bg-overLimit/10',
+    className: 'border-overLimit/50 bg-[#FFB04A]/15',
   },
 } as const;
 

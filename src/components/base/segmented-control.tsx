@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { getMaxFontScale, MONO_GLYPH_WIDTH, TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/hooks/use-services';
 
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
+
+const MIN_TARGET_SIZE = 44;
+const LABEL_PADDING = 12;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -27,6 +31,10 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { haptics } = useServices();
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('dataStrong'));
+  const glyphWidth = TEXT_VARIANTS.dataStrong.fontSize * MONO_GLYPH_WIDTH * fontScale;
+  // Segments have equal widths, unless a label needs more. With large text they wrap onto further rows.
+
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-control bg-cardRaised px-[3px]">
       {options.map((option) => {
@@ -41,7 +49,8 @@ export function SegmentedControl<Value>({
               haptics.play('selection');
               onChange(option.value);
             }}
-            className="min-h-11 min-w-11 grow py-[3px]"
+            className="min-h-11 flex-1 py-[3px]"
+            style={{ minWidth: Math.max(MIN_TARGET_SIZE, option.label.length * glyphWidth + LABEL_PADDING) }}
           >
             <View
               className={`grow items-center justify-center rounded-[11px] px-1.5 py-1 ${isSelected ? 'bg-primary' : 'bg-primary/0'}`}

@@ -47,6 +47,9 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    // The surrounding border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: 48,
     paddingHorizontal: 0,
     paddingVertical: 12,

@@ -9,7 +9,7 @@ import { readTimestamp } from '@/services/read-timestamp';
 /** Logs an amount of 1 at the current time. */
 export function LogOneButton({ habit }: { habit: Habit }): ReactElement {
   const { clock, createId } = useServices();
-  const logAmount = useLogAmount();
+  const { addUseLog } = useLogAmount();
   return (
     <Button
       label="+1"
@@ -17,7 +17,7 @@ export function LogOneButton({ habit }: { habit: Habit }): ReactElement {
       variant="secondary"
       isCompact
       className="min-w-11"
-      onPress={() => logAmount({ id: createId(), habitId: habit.id, at: readTimestamp(clock), amount: 1 })}
+      onPress={() => addUseLog({ id: createId(), habitId: habit.id, at: readTimestamp(clock), amount: 1 })}
     />
   );
 }

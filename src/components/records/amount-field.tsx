@@ -24,8 +24,11 @@ export function AmountField<Values extends FieldValues, Output>({
   label,
   unitLabel,
 }: AmountFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const amount = amountFieldSchema.safeParse(field.value).data ?? 0;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const amount = amountFieldSchema.safeParse(value).data ?? 0;
 
   return (
     <Field label={label} error={fieldState.error?.message}>
@@ -34,15 +37,16 @@ export function AmountField<Values extends FieldValues, Output>({
           icon="minus"
           label="One fewer"
           isDisabled={amount <= 1}
-          onPress={() => field.onChange(String(amount - 1))}
+          onPress={() => onChange(String(amount - 1))}
         />
         <View className="flex-1">
           <TextBox
             aria-label={label}
+            ref={ref}
             inputMode="numeric"
             selectTextOnFocus
-            value={field.value}
-            onChangeText={field.onChange}
+            value={value}
+            onChangeText={onChange}
             isInvalid={fieldState.invalid}
             trailing={
               unitLabel ? (
@@ -57,7 +61,7 @@ export function AmountField<Values extends FieldValues, Output>({
           icon="plus"
           label="One more"
           isDisabled={amount >= LIMITS.amount}
-          onPress={() => field.onChange(String(amount + 1))}
+          onPress={() => onChange(String(amount + 1))}
         />
       </View>
     </Field>

@@ -28,7 +28,7 @@ export interface AmountSheetProps {
 /** The Log Use sheet. */
 export function AmountSheet({ habit, useLog: record, calendarAt, onClose }: AmountSheetProps): ReactElement {
   const { clock, createId } = useServices();
-  const logAmount = useLogAmount();
+  const { addUseLog, replaceUseLog } = useLogAmount();
 
   const schema = z.object({
     at: createTimeFieldSchema({ readNow: () => readTimestamp(clock), storedAt: record?.at }),
@@ -40,7 +40,8 @@ export function AmountSheet({ habit, useLog: record, calendarAt, onClose }: Amou
   });
 
   const saveUseLog = useSubmitOnce(handleSubmit, (values) => {
-    logAmount({ id: record?.id ?? createId(), habitId: habit.id, ...values });
+    if (record) replaceUseLog({ ...record, ...values });
+    else addUseLog({ id: createId(), habitId: habit.id, ...values });
     onClose();
   });
 

@@ -5,7 +5,7 @@ import { getRecordDate } from '@/domain/record-time';
 import type { UseLog } from '@/domain/schemas';
 import { formatAmountOfLimit } from '@/formatting/habit-text';
 import { useUndoableDispatch, type UndoToastText } from '@/hooks/use-undoable-dispatch';
-import { logUse } from '@/store/data-slice';
+import { logUse, updateUseLog } from '@/store/data-slice';
 import { getHabitOverview, selectHabitTone } from '@/store/habit-selectors';
 import type { RootState } from '@/store/root-reducer';
 import { selectFormatter } from '@/store/selectors';
@@ -18,13 +18,16 @@ function selectUseToastText(state: RootState, useLog: UseLog): UndoToastText {
   return {
     title: `${selectFormatter(state).formatRelativeDate(date)}: ${amountText}`,
     message: isOverLimit(habit, date, amount)
-      ? getToneMessage(selectHabitTone(state, habit), 'overLimit', history.nonCleanDates.length + amount)
+      ? getToneMessage(selectHabitTone(state, habit), 'overLimit', history.nonCleanDates.length - 1)
       : 'Use logged.',
   };
 }
 
-/** Returns a function that saves a use log and states its date's total, with a tone-matched line when over the limit. */
-export function useLogAmount(): (useLog: UseLog) => void {
+/** Both functions state the date's new total, with a tone-matched line when it is over the limit. */
+export function useLogAmount(): Record<'addUseLog' | 'replaceUseLog', (useLog: UseLog) => void> {
   const dispatchUndoable = useUndoableDispatch();
-  return (useLog) => dispatchUndoable(logUse({ useLog }), (state) => selectUseToastText(state, useLog));
+  return {
+    addUseLog: (useLog) => dispatchUndoable(logUse({ useLog }), (state) => selectUseToastText(state, useLog)),
+    replaceUseLog: (useLog) => dispatchUndoable(updateUseLog({ useLog }), (state) => selectUseToastText(state, useLog)),
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { AppText } from '@/components/base/app-text';
 import { Button } from '@/components/base/button';
 import { Icon } from '@/components/base/icon';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { saveLatestAppData } from '@/store/persistence-thunks';
 import { selectHasSaveFailed } from '@/store/selectors';
@@ -15,9 +16,15 @@ const TITLE = "We couldn't save your changes";
 /** While the last save has failed, shows a banner above `children`. The banner then takes the top safe area. */
 export function SaveFailureBanner({ children }: { children: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
+  const { appLifecycle } = useServices();
   const insets = useSafeAreaInsets();
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
   useAnnouncement(hasSaveFailed ? TITLE : undefined);
+
+  // The system may end the app in the background, so leaving or returning also retries.
+  useEffect(() => {
+    if (hasSaveFailed) return appLifecycle.subscribe(() => void dispatch(saveLatestAppData()));
+  }, [hasSaveFailed, appLifecycle, dispatch]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-/** Replaces the record that has `record.id`, or appends `record`. Saving one form twice therefore adds one record. */
+/** Replaces the record that has `record.id`, or appends `record`. */
 export function upsertRecord<Item extends { id: string }>(records: readonly Item[], record: Item): Item[] {
   const index = records.findIndex(({ id }) => id === record.id);
   const updatedRecords = records.slice();

@@ -29,17 +29,24 @@ export function logResets(appData: AppData, { resets, now }: { resets: readonly 
   }, appData);
 }
 
-/** Adds or replaces the use log, and removes a `clean` override when the date is then over its limit. */
-export function logUse(appData: AppData, { useLog }: { useLog: UseLog }): AppData {
-  const { habitId } = useLog;
-  const date = getLocalDate(useLog.at);
-  const after = { ...appData, useLogs: upsertRecord(appData.useLogs, useLog) };
+/** Removes a `clean` override from the date of `useLog` when that date is over its limit. */
+function removeContradictedOverride(appData: AppData, { habitId, at }: UseLog): AppData {
+  const date = getLocalDate(at);
   const hasCleanOverride = appData.dayOverrides.some(
     (record) => record.habitId === habitId && record.date === date && record.status === 'clean',
   );
-  if (!hasCleanOverride) return after;
-  const { habit, amountByDate } = extractHabitHistory(after, habitId);
-  return isOverLimit(habit, date, amountByDate.get(date) ?? 0) ? removeDayOverride(after, habitId, date) : after;
+  if (!hasCleanOverride) return appData;
+  const { habit, amountByDate } = extractHabitHistory(appData, habitId);
+  return isOverLimit(habit, date, amountByDate.get(date) ?? 0) ? removeDayOverride(appData, habitId, date) : appData;
+}
+
+/** Appends without searching for the id, because this is the most frequent edit of the largest collection. */
+export function logUse(appData: AppData, { useLog }: { useLog: UseLog }): AppData {
+  return removeContradictedOverride({ ...appData, useLogs: appData.useLogs.concat(useLog) }, useLog);
+}
+
+export function updateUseLog(appData: AppData, { useLog }: { useLog: UseLog }): AppData {
+  return removeContradictedOverride({ ...appData, useLogs: upsertRecord(appData.useLogs, useLog) }, useLog);
 }
 
 export function logUrge(appData: AppData, { urge }: { urge: Urge }): AppData {
