@@ -2,11 +2,12 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app';
 import { markMilestonesSeen } from '@/domain/edits/milestone-edits';
-import type { AppData } from '@/domain/schemas';
+import type { AppData, Habit } from '@/domain/schemas';
 import { readTimestamp } from '@/services/read-timestamp';
 import { createAppDataRepository } from '@/storage/app-data-repository';
 
-import { advanceTimers } from './user-actions';
+import { buildAppData, buildHabit } from '../fixtures/builders';
+import { advanceTimers, openHabit } from './user-actions';
 import { createFakeServices, type FakeServices, type FakeServicesOptions } from '../fakes/fake-services';
 
 interface RenderAppOptions extends FakeServicesOptions {
@@ -62,4 +63,20 @@ export async function renderApp({ appData, hasUnseenMilestones = false, ...optio
       await setActivity('active');
     },
   };
+}
+
+/** Renders the app with one habit, by default 10 days old, and the given records or settings. */
+export function renderHabit(
+  habit: Partial<Habit> = {},
+  records: Parameters<typeof buildAppData>[0] = {},
+  options: RenderAppOptions = {},
+) {
+  return renderApp({ appData: buildAppData({ habits: [buildHabit(habit)], ...records }), ...options });
+}
+
+/** Like `renderHabit`, and opens Habit Detail. */
+export async function renderHabitDetail(...parameters: Parameters<typeof renderHabit>) {
+  const app = await renderHabit(...parameters);
+  await openHabit(parameters[0]?.name);
+  return app;
 }

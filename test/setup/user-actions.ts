@@ -40,3 +40,13 @@ export async function pressAndroidBack() {
 export async function openHabit(name = 'Vaping') {
   await press(new RegExp(`^${name}, Grade`));
 }
+
+/** Presses twice before the first press has been processed. */
+export async function doublePress(name: Name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTimers();
+}
