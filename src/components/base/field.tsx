@@ -13,14 +13,15 @@ interface FieldProps {
   status?: string;
   hint?: string;
   error?: string;
+  shouldFillHeight?: boolean;
   children: ReactNode;
 }
 
 /** The label, hint and error around a form control. */
-export function Field({ label, status, hint, error, children }: FieldProps): ReactElement {
+export function Field({ label, status, hint, error, shouldFillHeight, children }: FieldProps): ReactElement {
   useAnnouncement(error);
   return (
-    <View className="gap-2">
+    <View className={shouldFillHeight ? 'flex-1 gap-2' : 'gap-2'}>
       {label !== undefined && (
         <SectionLabel label={label}>
           {status !== undefined && (

@@ -11,21 +11,30 @@ export const IsInsideSheetContext = createContext(false);
 export interface TextBoxProps extends Omit<TextInputProps, 'style' | 'className' | 'onFocus' | 'onBlur'> {
   'aria-label': string;
   isInvalid?: boolean;
+  /** Makes a multiline input take its parent's remaining height. */
+  shouldFillHeight?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** A form passes its field's ref, so that it can focus the first invalid input. */
   ref?: (input: unknown) => void;
 }
 
-export function TextBox({ isInvalid = false, leading, trailing, ...inputProps }: TextBoxProps): ReactElement {
+export function TextBox({
+  isInvalid = false,
+  shouldFillHeight,
+  leading,
+  trailing,
+  ...inputProps
+}: TextBoxProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const multilineStyle = shouldFillHeight ? styles.fullHeightInput : styles.multilineInput;
   const validBorderColor = isFocused ? colors.link : colors.outline;
 
   return (
     <View
-      className="flex-row items-center gap-2 rounded-control border bg-cardRaised px-3.5"
+      className={`flex-row gap-2 rounded-control border bg-cardRaised px-3.5 ${shouldFillHeight ? 'flex-1' : 'items-center'}`}
       style={{ borderColor: isInvalid ? colors.relapse : validBorderColor }}
     >
       {leading}
@@ -35,7 +44,7 @@ export function TextBox({ isInvalid = false, leading, trailing, ...inputProps }:
         autoComplete="off"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, inputProps.multiline && styles.multilineInput, { color: colors.foreground }]}
+        style={[styles.input, inputProps.multiline && multilineStyle, { color: colors.foreground }]}
         {...inputProps}
       />
       {trailing}
@@ -56,5 +65,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.sans,
     fontSize: TEXT_VARIANTS.body.fontSize,
   },
+  fullHeightInput: { lineHeight: TEXT_VARIANTS.body.lineHeight, textAlignVertical: 'top' },
   multilineInput: { minHeight: 88, maxHeight: 200, textAlignVertical: 'top' },
 });

@@ -38,6 +38,7 @@ export function TextField<Values extends FieldValues, Output>({
       label={isOptional ? `${label} · optional` : label}
       status={length >= lengthLimit * COUNTER_THRESHOLD ? `${length} of ${lengthLimit}` : undefined}
       hint={hint}
+      shouldFillHeight={textBoxProps.shouldFillHeight}
       error={fieldState.error?.message}
     >
       <TextBox
