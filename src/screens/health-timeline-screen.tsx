@@ -1,12 +1,32 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/base/notice';
 import { Screen } from '@/components/base/screen';
 import { ScreenHeader } from '@/components/base/screen-header';
+import { ScreenScrollView } from '@/components/base/screen-scroll-view';
+import { HealthPointList } from '@/components/health/health-point-list';
+import { MilestoneList } from '@/components/milestone/milestone-list';
+import { ALCOHOL_WARNING } from '@/constants/alcohol-warning';
+import type { HabitCategory } from '@/domain/schemas';
+import type { HabitScreenProps } from '@/navigation/routes';
 
-export function HealthTimelineScreen(): ReactElement {
+const CATEGORY_NOTES: Record<HabitCategory, string> = {
+  nicotine: 'These figures are for stopping smoking.',
+  alcohol: "Everyone's body is different.",
+  cannabis: "Everyone's body is different.",
+  other: 'Health points exist for nicotine, alcohol and cannabis, so this habit shows its milestones.',
+};
+
+export function HealthTimelineScreen({ overview }: HabitScreenProps<'HealthTimeline'>): ReactElement {
+  const { habit, summary } = overview;
   return (
-    <Screen>
-      <ScreenHeader title="HealthTimeline" />
+    <Screen isGold={summary.isConquered}>
+      <ScreenHeader title="Health timeline" />
+      <ScreenScrollView>
+        {habit.category === 'alcohol' && <Notice kind="caution" text={ALCOHOL_WARNING} />}
+        <Notice text={`General information, not medical advice. ${CATEGORY_NOTES[habit.category]}`} />
+        {habit.category === 'other' ? <MilestoneList summary={summary} /> : <HealthPointList overview={overview} />}
+      </ScreenScrollView>
     </Screen>
   );
 }

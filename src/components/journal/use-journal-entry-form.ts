@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import * as z from 'zod';
+
+import { journalEntrySchema, type JournalEntry } from '@/domain/schemas';
+import { useDeleteRecord } from '@/hooks/use-delete-record';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRecordId } from '@/hooks/use-record-id';
+import { useServices } from '@/hooks/use-services';
+import { useUndoableDispatch } from '@/hooks/use-undoable-dispatch';
+import type { HabitParamList } from '@/navigation/routes';
+import { readTimestamp } from '@/services/read-timestamp';
+import { saveJournalEntry } from '@/store/data-slice';
+import { useAppStore } from '@/store/hooks';
+import { selectJournalEntries } from '@/store/record-selectors';
+
+const formSchema = z.object({ text: z.string().trim().pipe(journalEntrySchema.shape.text) });
+
+interface JournalEntryForm {
+  control: Control<z.infer<typeof formSchema>>;
+  /** The entry being edited, as it was when the form opened. */
+  entry: JournalEntry | undefined;
+  saveEntry: () => void;
+  deleteEntry: () => void;
+}
+
+/** `onDone` leaves the screen after a save or a deletion. Leaving in any other way asks before discarding a draft. */
+export function useJournalEntryForm(
+  { habitId, entryId }: HabitParamList['JournalEntry'],
+  onDone: () => void,
+): JournalEntryForm {
+  const store = useAppStore();
+  const { clock } = useServices();
+  const dispatchUndoable = useUndoableDispatch();
+  const deleteRecord = useDeleteRecord();
+  const [entry] = useState(() => selectJournalEntries(store.getState(), habitId).find(({ id }) => id === entryId));
+  const id = useRecordId(entry?.id);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { text: entry?.text ?? '' },
+  });
+  const allowRemoval = useDiscardGuard(formState.isDirty);
+
+  const closeForm = (): void => {
+    allowRemoval();
+    onDone();
+  };
+  const submitForm = handleSubmit(({ text }) => {
+    const savedEntry = { id, habitId, at: entry?.at ?? readTimestamp(clock), text };
+    dispatchUndoable(saveJournalEntry({ entry: savedEntry }), { title: entry ? 'Note updated' : 'Note saved' });
+    closeForm();
+  });
+
+  return {
+    control,
+    entry,
+    saveEntry: () => void submitForm(),
+    deleteEntry: () => {
+      deleteRecord('journalEntries', { id, habitId });
+      closeForm();
+    },
+  };
+}
