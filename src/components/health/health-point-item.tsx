@@ -26,7 +26,7 @@ export function HealthPointItem({ point, isLast }: { point: HealthPoint; isLast:
   const { fact, state, remainingMs, progress } = point;
   const { colors } = useTheme();
   const { formatCount, formatRemainingDuration } = useFormatter();
-  const remainingText = `in ${formatRemainingDuration(remainingMs)}`;
+  const remainingText = formatRemainingDuration(remainingMs);
 
   return (
     <TimelineItem
@@ -38,26 +38,24 @@ export function HealthPointItem({ point, isLast }: { point: HealthPoint; isLast:
         <AppText role="heading" variant="heading">
           {formatCount(fact.quantity, fact.unit)}
         </AppText>
-        {fact.isCaution && (
-          <AppText variant="dataStrong" color="overLimit">
-            {state === 'reached' ? 'Caution' : `Caution · ${remainingText}`}
-          </AppText>
-        )}
-        {state === 'next' && (
-          <AppText variant="dataStrong" color="highlight">
-            {remainingText}
-          </AppText>
-        )}
+        <AppText variant="data" color="foregroundMuted" aria-label={`Source: ${fact.source}`} className="shrink">
+          {fact.source}
+        </AppText>
       </View>
       <AppText color={state === 'later' && !fact.isCaution ? 'foregroundMuted' : 'foreground'}>{fact.text}</AppText>
+      {fact.isCaution && (
+        <AppText variant="dataStrong" color="overLimit">
+          {state === 'reached' ? 'Caution' : `Caution · in ${remainingText}`}
+        </AppText>
+      )}
       {state === 'next' && (
-        <View className="py-1.5">
+        <View className="gap-2 pb-1">
+          <AppText variant="dataStrong" color="highlight">
+            {remainingText} to go
+          </AppText>
           <NotchedBar progress={progress} color={colors.highlight} />
         </View>
       )}
-      <AppText variant="caption" color="foregroundMuted">
-        Source: {fact.source}
-      </AppText>
     </TimelineItem>
   );
 }

@@ -1,7 +1,7 @@
 import { addDaysToDate, countDaysBetween, type LocalDate } from '@/domain/time/local-date';
 import type { Formatter } from '@/formatting/formatter';
 
-const MAX_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
 const STEP_MULTIPLIERS = [1, 2, 5];
 const MIN_DAY_COUNT_FOR_MONTH_LABELS = 180;
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
+import { THEME_COLORS } from '@/constants/theme';
 import type { UsageBucket } from '@/domain/usage-series';
+import { adjustColorForDisplay } from '@/formatting/color';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { ChartScale } from './chart-frame';
@@ -31,9 +33,11 @@ function createBarPath(index: number, buckets: UsageBucket[], { getX, getY }: Ch
 }
 
 export function UsagePlot({ buckets, scale, color, selectedBucket }: UsagePlotProps): ReactElement {
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
+  // The light theme's token is darkened for text, and reads as brown when it fills a bar.
+  const overLimitColor = adjustColorForDisplay(THEME_COLORS.dark.overLimit, scheme);
   const getBarColor = ({ averageAmount, averageLimit }: UsageBucket): string =>
-    averageAmount > averageLimit ? colors.overLimit : color;
+    averageAmount > averageLimit ? overLimitColor : color;
   // Bars of one colour share a path, so the number of native views does not follow the range.
   const joinBarPaths = (isIncluded: (bucket: UsageBucket) => boolean): string =>
     `M0 0${buckets.map((bucket, index) => (isIncluded(bucket) ? createBarPath(index, buckets, scale) : '')).join('')}`;
@@ -44,7 +48,7 @@ export function UsagePlot({ buckets, scale, color, selectedBucket }: UsagePlotPr
 
   return (
     <>
-      {[color, colors.overLimit].map((barColor, index) => (
+      {[color, overLimitColor].map((barColor, index) => (
         <Path
           key={index}
           d={joinBarPaths((bucket) => getBarColor(bucket) === barColor)}
