@@ -4,7 +4,7 @@ import type { Habit } from '@/domain/schemas';
 
 import { buildAppData, buildHabit, getTimestampBefore } from '../fixtures/builders';
 import { renderApp } from '../setup/render-app';
-import { openHabit, press } from '../setup/user-actions';
+import { advanceTimers, openHabit, press } from '../setup/user-actions';
 
 const FAILURE_TITLE = "We couldn't share your card";
 const CONQUERED_START_AT = getTimestampBefore({ days: 2104 });
@@ -70,6 +70,7 @@ it('shows a message and allows a retry after a failure', async () => {
 
 it('opens from a celebration', async () => {
   await renderApp({ appData: buildAppData({ habits: [buildHabit()] }), hasUnseenMilestones: true });
+  await advanceTimers(1000);
 
   await press('Share');
 
