@@ -1,5 +1,13 @@
+import type { HabitHistory } from './habit-history';
 import type { Streak } from './streaks';
-import { createTimestamp, getEpochMs, parseUtcOffsetMinutes, type Timestamp } from './time/timestamp';
+import {
+  createTimestamp,
+  getElapsedMs,
+  getEpochMs,
+  isBefore,
+  parseUtcOffsetMinutes,
+  type Timestamp,
+} from './time/timestamp';
 import { MS_PER_DAY } from './time/units';
 
 export const CHART_RANGE_DAY_COUNTS = { '30d': 30, '1y': 365, all: Infinity } as const;
@@ -95,4 +103,11 @@ export function calculateStreakStatistics(streaks: readonly Streak[]): StreakSta
     averageDurationMs: streaks.reduce((sumMs, { durationMs }) => sumMs + durationMs, 0) / streaks.length,
     resetCount: streaks.length - 1,
   };
+}
+
+/** Returns the length that the streak had at `at`, or null before the habit's start. */
+export function getStreakDurationAt({ habit, resets }: HabitHistory, at: Timestamp): number | null {
+  if (isBefore(at, habit.startAt)) return null;
+  const previousReset = resets.findLast((reset) => !isBefore(at, reset.at));
+  return getElapsedMs(previousReset?.at ?? habit.startAt, at);
 }

@@ -1,6 +1,6 @@
 import type { HabitHistory } from './habit-history';
 import { calculateCalendarDuration, countWholeDays, type CalendarDuration } from './time/duration';
-import { getElapsedMs, getLocalDate, isBefore, type Timestamp } from './time/timestamp';
+import { getElapsedMs, getLocalDate, type Timestamp } from './time/timestamp';
 
 const CONQUERED_YEAR_COUNT = 5;
 export const CONQUERED_DAY_COUNT = CONQUERED_YEAR_COUNT * 365;
@@ -35,11 +35,4 @@ export function getStreakCalendarDuration(streakStartAt: Timestamp, streakDayCou
   const duration = calculateCalendarDuration(getLocalDate(streakStartAt), streakDayCount);
   const isBeforeAnniversary = streakDayCount >= CONQUERED_DAY_COUNT && duration.yearCount < CONQUERED_YEAR_COUNT;
   return isBeforeAnniversary ? { yearCount: CONQUERED_YEAR_COUNT, monthCount: 0, dayCount: 0 } : duration;
-}
-
-/** Returns the length that the streak had at `at`, or null before the habit's start. */
-export function getStreakDurationAt({ habit, resets }: HabitHistory, at: Timestamp): number | null {
-  if (isBefore(at, habit.startAt)) return null;
-  const previousReset = resets.findLast((reset) => !isBefore(at, reset.at));
-  return getElapsedMs(previousReset?.at ?? habit.startAt, at);
 }

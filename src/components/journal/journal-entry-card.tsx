@@ -6,7 +6,7 @@ import { Card } from '@/components/base/card';
 import { Touchable } from '@/components/base/touchable';
 import type { HabitHistory } from '@/domain/habit-history';
 import type { JournalEntry } from '@/domain/schemas';
-import { getStreakDurationAt } from '@/domain/streaks';
+import { getStreakDurationAt } from '@/domain/streak-series';
 import { countWholeDays } from '@/domain/time/duration';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useAppNavigation } from '@/navigation/use-app-navigation';

@@ -2,7 +2,13 @@ import fc from 'fast-check';
 
 import { buildReset, getTimestampBefore, NOW } from '../../../test/fixtures/builders';
 import { buildHistory } from '../../../test/fixtures/history-builder';
-import { buildStreakSeries, calculateStreakStatistics, findStreakPoint, type ChartRange } from '../streak-series';
+import {
+  buildStreakSeries,
+  calculateStreakStatistics,
+  findStreakPoint,
+  getStreakDurationAt,
+  type ChartRange,
+} from '../streak-series';
 import { listStreaks } from '../streaks';
 import { getEpochMs, getLocalDate } from '../time/timestamp';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../time/units';
@@ -98,4 +104,14 @@ it('includes the current streak in the best and the average', () => {
     averageDurationMs: 22 * MS_PER_DAY,
     resetCount: 2,
   });
+});
+
+it.each([
+  [11, null],
+  [6, 4 * MS_PER_DAY],
+  [5, 0],
+  [2, 3 * MS_PER_DAY],
+])('returns the streak length %i days ago, around a reset 5 days ago', (days, expectedDurationMs) => {
+  const history = buildHistory({}, { resets: [buildReset({ at: getTimestampBefore({ days: 5 }) })] });
+  expect(getStreakDurationAt(history, getTimestampBefore({ days }))).toBe(expectedDurationMs);
 });
