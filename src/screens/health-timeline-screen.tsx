@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Notice } from '@/components/base/notice';
 import { Screen } from '@/components/base/screen';
@@ -23,7 +24,12 @@ export function HealthTimelineScreen({ overview }: HabitScreenProps<'HealthTimel
     <Screen isGold={summary.isConquered}>
       <ScreenHeader title="Health timeline" />
       <ScreenScrollView>
-        {habit.category === 'alcohol' && <Notice kind="caution" text={ALCOHOL_WARNING} />}
+        {habit.category === 'alcohol' && (
+          // The notice is translucent, and its amber turns grey over the blue of the screen's gradient.
+          <View className="rounded-control bg-card">
+            <Notice kind="caution" text={ALCOHOL_WARNING} />
+          </View>
+        )}
         <Notice text={`General information, not medical advice. ${CATEGORY_NOTES[habit.category]}`} />
         {habit.category === 'other' ? <MilestoneList summary={summary} /> : <HealthPointList overview={overview} />}
       </ScreenScrollView>

@@ -28,7 +28,7 @@ export function JournalEntryScreen({ overview, navigation, route }: HabitScreenP
   return (
     <Screen isGold={overview.summary.isConquered}>
       <ScreenHeader
-        title={formatRelativeDate(entry ? getLocalDate(entry.at) : overview.today, 'medium')}
+        title={entry ? formatRelativeDate(getLocalDate(entry.at), 'medium') : 'New note'}
         hasCloseButton
         action={entry && <IconButton icon="trash-2" label="Delete note" onPress={deleteEntry} />}
       />

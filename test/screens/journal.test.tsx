@@ -73,6 +73,16 @@ it('keeps the date of an edited note', async () => {
   expect((await app.loadStoredAppData()).journalEntries).toEqual([{ ...entry, text: DRAFT }]);
 });
 
+it('offers no Undo after saving an unchanged note', async () => {
+  await openJournal([buildJournalEntry()]);
+
+  await press(/Slept well/);
+  await press('Save note');
+
+  expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('restores a deleted note with Undo', async () => {
   await openJournal([buildJournalEntry()]);
   await press(/Slept well/);

@@ -79,7 +79,7 @@ export function StreakPlot({ series, scale, color, selectedPoint }: StreakPlotPr
         cy={scale.getY(markedPoint.durationMs)}
         r={6}
         fill={markedPoint.isReset ? colors.relapse : color}
-        stroke={colors.foreground}
+        stroke={colors.onPrimary}
         strokeWidth={2}
       />
     </>

@@ -48,7 +48,9 @@ export function useJournalEntryForm(
   };
   const submitForm = handleSubmit(({ text }) => {
     const savedEntry = { id, habitId, at: entry?.at ?? readTimestamp(clock), text };
-    dispatchUndoable(saveJournalEntry({ entry: savedEntry }), { title: entry ? 'Note updated' : 'Note saved' });
+    if (text !== entry?.text) {
+      dispatchUndoable(saveJournalEntry({ entry: savedEntry }), { title: entry ? 'Note updated' : 'Note saved' });
+    }
     closeForm();
   });
 
