@@ -85,3 +85,20 @@ it('does not celebrate a milestone that a slowly read event has cancelled', asyn
   expect(screen.queryByLabelText('Milestone reached')).toBeNull();
   expect(screen.getByRole('timer')).toHaveTextContent('4d00h00m');
 });
+
+it('reports a merged reset only after unlocking, with Undo still available', async () => {
+  const services = createFakeServices();
+  services.authenticator.authenticate.mockResolvedValueOnce('cancelled');
+  enqueueEvent(services);
+  const lockedAppData = buildAppData({ habits: [buildHabit()], settings: { lockEnabled: true } });
+  const { loadStoredAppData } = await renderApp({ services, appData: lockedAppData });
+  await advanceTimers(20_000);
+  expect((await loadStoredAppData()).resets).toHaveLength(1);
+  expect(screen.queryByText('Reset logged by voice', { includeHiddenElements: true })).toBeNull();
+
+  await press('Unlock');
+  expect(screen.getByText('Reset logged by voice')).toBeOnTheScreen();
+
+  await press('Undo');
+  expect((await loadStoredAppData()).resets).toEqual([]);
+});
