@@ -4,7 +4,7 @@ import type { ClockReading } from '@/domain/lock-state';
 import type { AppActivity, AuthenticationResult, Clock, Unsubscribe } from '@/services/services';
 
 import { updateSettings } from './data-slice';
-import { selectIsLockEnabled, selectLockState } from './lock-selectors';
+import { selectIsLocked, selectIsLockEnabled, selectLockState } from './lock-selectors';
 import { applyLockEvent } from './lock-slice';
 import type { AppThunk } from './root-reducer';
 import { showToast } from './ui-slice';
@@ -50,8 +50,15 @@ function authenticateUser(promptMessage: string): AppThunk<Promise<Authenticatio
   };
 }
 
-export function unlockApp(): AppThunk<Promise<AuthenticationResult>> {
-  return authenticateUser('Unlock Daymark');
+export function unlockApp(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { fileExporter } }) => {
+    await dispatch(authenticateUser('Unlock Daymark'));
+    const { systemUiCount, isAuthenticating } = selectLockState(getState());
+    // A share sheet that was left open stays above the lock screen and cannot be closed, so its file is deleted.
+    if (selectIsLocked(getState()) && !isAuthenticating && systemUiCount > 0) {
+      await fileExporter.deleteExportedFiles().catch(() => undefined);
+    }
+  };
 }
 
 export function setLockEnabled(isEnabled: boolean): AppThunk<Promise<void>> {
