@@ -3,6 +3,7 @@ import { createContext, use, useState, type ReactElement, type ReactNode } from 
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, getMaxFontScale, TEXT_VARIANTS } from '@/constants/typography';
+import { useIsContentVisible } from '@/hooks/use-is-content-visible';
 import { useTheme } from '@/hooks/use-theme';
 
 /** A sheet moves above the keyboard only for its own text input component. */
@@ -27,6 +28,7 @@ export function TextBox({
   ...inputProps
 }: TextBoxProps): ReactElement {
   const { colors } = useTheme();
+  const isContentVisible = useIsContentVisible();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
   const multilineStyle = shouldFillHeight ? styles.fullHeightInput : styles.multilineInput;
@@ -42,6 +44,7 @@ export function TextBox({
         placeholderTextColor={colors.foregroundMuted}
         maxFontSizeMultiplier={getMaxFontScale('body')}
         autoComplete="off"
+        readOnly={!isContentVisible}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && multilineStyle, { color: colors.foreground }]}
