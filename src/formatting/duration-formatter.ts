@@ -37,11 +37,7 @@ export function createDurationFormatter({ formatNumber, formatCount }: NumberFor
       .map(([count, noun]) => formatCount(count, noun))
       .join(' ');
 
-  const formatLargestUnit = (durationMs: number, round: (value: number) => number): string => {
-    if (durationMs >= MS_PER_DAY) return `${formatNumber(round(durationMs / MS_PER_DAY))}d`;
-    if (durationMs >= MS_PER_HOUR) return `${round(durationMs / MS_PER_HOUR)}h`;
-    return `${round(durationMs / MS_PER_MINUTE)}m`;
-  };
+  const formatDayCount = (dayCount: number): string => `${formatNumber(dayCount)}d`;
 
   return {
     formatCounterParts(durationMs) {
@@ -51,9 +47,17 @@ export function createDurationFormatter({ formatNumber, formatCount }: NumberFor
         ? [{ value: formatNumber(dayCount), unit: 'd' }, { value: padTwoDigits(hourCount), unit: 'h' }, minutes]
         : [{ value: String(hourCount), unit: 'h' }, minutes, { value: padTwoDigits(secondCount), unit: 's' }];
     },
-    formatDayCount: (dayCount) => `${formatNumber(dayCount)}d`,
-    formatShortDuration: (durationMs) => formatLargestUnit(durationMs, Math.floor),
-    formatRemainingDuration: (durationMs) => formatLargestUnit(durationMs, Math.ceil),
+    formatDayCount,
+    formatShortDuration(durationMs) {
+      const { dayCount, hourCount, minuteCount } = splitDuration(durationMs);
+      if (dayCount > 0) return formatDayCount(dayCount);
+      return hourCount > 0 ? `${hourCount}h` : `${minuteCount}m`;
+    },
+    formatRemainingDuration(durationMs) {
+      if (durationMs > MS_PER_DAY) return formatDayCount(Math.ceil(durationMs / MS_PER_DAY));
+      const minuteCount = Math.ceil(durationMs / MS_PER_MINUTE);
+      return minuteCount < 60 ? `${minuteCount}m` : `${Math.ceil(durationMs / MS_PER_HOUR)}h`;
+    },
     formatSpokenDuration(durationMs) {
       const { dayCount, hourCount, minuteCount } = splitDuration(durationMs);
       const text = joinNonZeroCounts([

@@ -1,0 +1,32 @@
+import { buildHabit } from '../../../test/fixtures/builders';
+import { applyHabitDetails } from '../habit-details';
+
+const habit = buildHabit({ mode: 'cutback', dailyLimit: 5 });
+
+function changeLimit(currentHabit, dailyLimit, isLimitCorrection = false) {
+  return applyHabitDetails(currentHabit, { ...currentHabit, dailyLimit }, { today: '2027-01-10', isLimitCorrection });
+}
+
+it('keeps the old limit until yesterday', () => {
+  expect(changeLimit(habit, 3).previousLimits).toEqual([{ untilDate: '2027-01-09', dailyLimit: 5 }]);
+});
+
+it('keeps the first old limit when the limit changes twice on one date', () => {
+  expect(changeLimit(changeLimit(habit, 3), 2).previousLimits).toEqual([{ untilDate: '2027-01-09', dailyLimit: 5 }]);
+});
+
+it('appends nothing for a correction', () => {
+  expect(changeLimit(habit, 3, true).previousLimits).toEqual([]);
+});
+
+it('appends nothing when the limit is unchanged', () => {
+  expect(changeLimit(habit, 5).previousLimits).toEqual([]);
+});
+
+it('appends nothing when a quit habit gets its first limit', () => {
+  const details = { ...habit, dailyLimit: 2 };
+
+  expect(
+    applyHabitDetails(buildHabit(), details, { today: '2027-01-10', isLimitCorrection: false }).previousLimits,
+  ).toEqual([]);
+});
