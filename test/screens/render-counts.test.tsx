@@ -12,8 +12,8 @@ jest.mock('@/domain/habit-summary', () => ({
   summarizeHistory: jest.fn(jest.requireActual('@/domain/habit-summary').summarizeHistory),
 }));
 
-// Hours, minutes and seconds, each with its unit, and the time left to the next milestone.
-const CARD_TICK_VARIANTS = ['counter', 'counterUnit', 'counter', 'counterUnit', 'counter', 'counterUnit', 'data'];
+// Hours, minutes and seconds, each with its unit.
+const CARD_TICK_VARIANTS = ['counter', 'counterUnit', 'counter', 'counterUnit', 'counter', 'counterUnit'];
 
 async function renderHabits() {
   const habits = [
@@ -29,7 +29,7 @@ async function recordCalls(mockFunction, action) {
   return mockFunction.mock.calls.map(([firstArgument]) => firstArgument);
 }
 
-it('renders only the counter and progress of the habit under one day on a Home tick', async () => {
+it('renders only the counter of the habit under one day on a Home tick', async () => {
   await renderHabits();
 
   const renderedProps = await recordCalls(AppText, () => advanceTimers(1000));
