@@ -8,12 +8,12 @@ export const MIN_URGE_COUNT_FOR_PATTERN = 10;
 const BUCKET_COUNT = 24 / HOURS_PER_BUCKET;
 const MIN_PEAK_STANDARD_SCORE = 3;
 
-export interface TriggerCount {
+interface TriggerCount {
   label: string;
   resetCount: number;
 }
 
-export interface UrgeDistribution {
+interface UrgeDistribution {
   /** The urge count of each `HOURS_PER_BUCKET` hours from midnight, by the wall clock of the urge. */
   bucketCounts: number[];
   /** Null unless the records support a pattern. */

@@ -3,13 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { ALCOHOL_WARNING } from '@/constants/alcohol-warning';
 import type { Habit, UseLog } from '@/domain/schemas';
 
-import { buildAppData, buildHabit, buildUseLog, getTimestampBefore } from '../fixtures/builders';
-import { renderApp } from '../setup/render-app';
-import { advanceTimers, openHabit, press } from '../setup/user-actions';
+import { buildUseLog, getTimestampBefore } from '../fixtures/builders';
+import { renderHabitDetail } from '../setup/render-app';
+import { advanceTimers, press } from '../setup/user-actions';
 
 async function openHealthTimeline(habit: Partial<Habit>, useLogs: UseLog[] = []) {
-  await renderApp({ appData: buildAppData({ habits: [buildHabit(habit)], useLogs }) });
-  await openHabit();
+  await renderHabitDetail(habit, { useLogs });
   await press(/^Health timeline/);
 }
 
@@ -46,9 +45,7 @@ it('warns about alcohol and never ticks a caution', async () => {
 });
 
 it('leaves cautions out of the summary on Habit Detail', async () => {
-  await renderApp({ appData: buildAppData({ habits: [buildHabit({ category: 'alcohol' })] }) });
-
-  await openHabit();
+  await renderHabitDetail({ category: 'alcohol' });
 
   expect(screen.getByRole('button', { name: 'Health timeline, 1 of 2 reached' })).toBeOnTheScreen();
 });

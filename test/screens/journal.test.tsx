@@ -1,16 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { JournalEntry } from '@/domain/schemas';
 
-import { buildAppData, buildHabit, buildJournalEntry, getTimestampBefore, NOW } from '../fixtures/builders';
-import { renderApp } from '../setup/render-app';
-import { advanceTimers, enterText, openHabit, press, pressAndroidBack } from '../setup/user-actions';
+import { buildJournalEntry, getTimestampBefore, NOW } from '../fixtures/builders';
+import { renderHabitDetail } from '../setup/render-app';
+import { doublePress, enterText, press, pressAndroidBack } from '../setup/user-actions';
 
 const DRAFT = 'A long walk helped.';
 
 async function openJournal(journalEntries: JournalEntry[] = [], settings = {}) {
-  const app = await renderApp({ appData: buildAppData({ habits: [buildHabit()], journalEntries, settings }) });
-  await openHabit();
+  const app = await renderHabitDetail({}, { journalEntries, settings });
   await press(/^Journal/);
   return app;
 }
@@ -39,10 +38,7 @@ it('saves a trimmed note at the current time and lists it with its streak day', 
 it('saves one note and stays in the journal after a double tap on Save', async () => {
   const app = await writeDraft(DRAFT);
 
-  const saveButton = screen.getByRole('button', { name: 'Save note' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await advanceTimers();
+  await doublePress('Save note');
 
   expect(screen.getByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
   expect((await app.loadStoredAppData()).journalEntries).toHaveLength(1);

@@ -2,16 +2,15 @@ import { screen, within } from '@testing-library/react-native';
 
 import type { Habit } from '@/domain/schemas';
 
-import { buildAppData, buildHabit, getTimestampBefore } from '../fixtures/builders';
-import { renderApp } from '../setup/render-app';
-import { advanceTimers, openHabit, press } from '../setup/user-actions';
+import { getTimestampBefore } from '../fixtures/builders';
+import { renderHabit, renderHabitDetail } from '../setup/render-app';
+import { advanceTimers, press } from '../setup/user-actions';
 
 const FAILURE_TITLE = "We couldn't share your card";
 const CONQUERED_START_AT = getTimestampBefore({ days: 2104 });
 
 async function openShareCard(habit: Partial<Habit> = {}) {
-  const { services } = await renderApp({ appData: buildAppData({ habits: [buildHabit(habit)] }) });
-  await openHabit();
+  const { services } = await renderHabitDetail(habit);
   await press('Share');
   return services.imageSharer;
 }
@@ -69,7 +68,7 @@ it('shows a message and allows a retry after a failure', async () => {
 });
 
 it('opens from a celebration', async () => {
-  await renderApp({ appData: buildAppData({ habits: [buildHabit()] }), hasUnseenMilestones: true });
+  await renderHabit({}, {}, { hasUnseenMilestones: true });
   await advanceTimers(1000);
 
   await press('Share');

@@ -1,18 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAppData, buildHabit, buildReset, buildUrge, getTimestampBefore } from '../fixtures/builders';
-import { renderApp } from '../setup/render-app';
-import { openHabit, press } from '../setup/user-actions';
+import { buildReset, buildUrge, getTimestampBefore } from '../fixtures/builders';
+import { renderHabitDetail } from '../setup/render-app';
+import { press } from '../setup/user-actions';
 
-type Records = Parameters<typeof buildAppData>[0];
-
-async function openDetail(records: Records = {}) {
-  await renderApp({ appData: buildAppData({ habits: [buildHabit()], ...records }) });
-  await openHabit();
-}
-
-async function openTriggers(records: Records = {}) {
-  await openDetail(records);
+async function openTriggers(records: Parameters<typeof renderHabitDetail>[1] = {}) {
+  await renderHabitDetail({}, records);
   await press(/^Triggers/);
 }
 
@@ -20,7 +13,7 @@ const listNames = (role: string, name: RegExp) =>
   screen.getAllByRole(role, { name }).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 
 it('acceptance check 3: a reset tagged Stress restarts the counter and is listed as Stress ×1', async () => {
-  await openDetail();
+  await renderHabitDetail();
   expect(screen.getByRole('timer', { name: '10 days clean' })).toBeOnTheScreen();
 
   await press('Log reset');
@@ -33,7 +26,7 @@ it('acceptance check 3: a reset tagged Stress restarts the counter and is listed
 });
 
 it('acceptance check 4: an urge that passed keeps the streak and gives a pass rate of 100%', async () => {
-  await openDetail();
+  await renderHabitDetail();
 
   await press('Log urge');
   await press('Yes', 'radio');
