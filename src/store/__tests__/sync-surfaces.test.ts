@@ -18,6 +18,7 @@ import { saveLatestAppData } from '../persistence-thunks';
 import { selectAppData, selectHasSaveFailed, selectToast } from '../selectors';
 import { selectSnapshot } from '../snapshot-selectors';
 import { startSurfaceSync, syncSurfaces } from '../sync-surfaces';
+import { dismissToast, showToast } from '../ui-slice';
 
 const vaping = buildHabit();
 const wine = buildHabit({ id: createUniqueId(), name: 'Wine', emoji: '🍷', mode: 'cutback' });
@@ -220,6 +221,53 @@ describe('merging', () => {
     await setActivity('active');
     expect(await loadStoredResets()).toHaveLength(1);
     expect(selectOverviewToCelebrate(store.getState()).habit.name).toBe('Wine');
+  });
+});
+
+describe('a second merge', () => {
+  let store;
+  let firstEvent;
+
+  async function mergeWatchEvent() {
+    const event = enqueueEvent(services, { habitId: wine.id, source: 'watch' });
+    await flushPromises();
+    return event;
+  }
+
+  beforeEach(async () => {
+    firstEvent = enqueueEvent(services);
+    store = await launchStore();
+  });
+
+  it('reports both merges while the first toast is pending', async () => {
+    const secondEvent = await mergeWatchEvent();
+    expect(selectToast(store.getState())).toMatchObject({
+      title: '2 resets logged by voice and on your watch',
+      message: 'Vaping, Wine',
+    });
+    expect(await loadStoredResets()).toMatchObject([{ id: firstEvent.id }, { id: secondEvent.id }]);
+  });
+
+  it('is undone together with the first while the first toast is pending', async () => {
+    await mergeWatchEvent();
+    await store.run(undoLatestAction());
+    expect(await loadStoredResets()).toEqual([]);
+  });
+
+  it('is undone alone after the first toast is dismissed', async () => {
+    await store.run(dismissToast());
+    await mergeWatchEvent();
+    await store.run(undoLatestAction());
+    expect(await loadStoredResets()).toMatchObject([{ id: firstEvent.id }]);
+  });
+
+  it('is undone alone after a reset logged in the app', async () => {
+    const reset = buildReset();
+    await store.run(logResets({ resets: [reset], now: NOW }));
+    await store.run(showToast({ title: 'Reset logged', kind: 'undo' }));
+    await mergeWatchEvent();
+    await store.run(undoLatestAction());
+    expect(await loadStoredResets()).toMatchObject([{ id: firstEvent.id }, { id: reset.id }]);
   });
 });
 
