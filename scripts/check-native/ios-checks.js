@@ -63,6 +63,22 @@ function defineIosChecks(projectDirectory, applicationId) {
     });
   }
 
+  // An exception excludes a file from a target that owns its group. The plugin writes one for each file of _shared/,
+  // and they have no effect only because their paths do not resolve against the group.
+  it('excludes no Swift file from a target that owns its directory', () => {
+    const excludedPaths = targets
+      .flatMap((target) => target.props.fileSystemSynchronizedGroups)
+      .flatMap(({ props: group }) =>
+        group.exceptions
+          .flatMap((exceptionSet) => exceptionSet.props.membershipExceptions)
+          .map((relativePath) => path.join(projectDirectory, 'targets', group.path, relativePath)),
+      );
+    assert.deepEqual(
+      excludedPaths.filter((file) => file.endsWith('.swift') && fs.existsSync(file)),
+      [],
+    );
+  });
+
   it('lists every bundle identifier suffix in AppGroup.swift', () => {
     const source = fs.readFileSync(path.join(projectDirectory, 'targets/_shared/AppGroup.swift'), 'utf8');
     for (const { suffix } of EXPECTED_TARGETS) assert.ok(source.includes(`"${suffix}"`), `Missing suffix: ${suffix}`);
@@ -71,6 +87,7 @@ function defineIosChecks(projectDirectory, applicationId) {
   it('pairs the watch app with the phone app', () => {
     const companionIds = listSettingValues(getTarget('.watchkitapp'), 'INFOPLIST_KEY_WKCompanionAppBundleIdentifier');
     assert.deepEqual(companionIds, [applicationId]);
+    assert.equal(readPlist(getTarget('.watchkitapp'), 'INFOPLIST_FILE').WKApplication, true);
   });
 
   it('generates the watch icon', () => {
