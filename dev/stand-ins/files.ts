@@ -1,6 +1,6 @@
-import type { FileExporter, FileImporter, ImageSharer, PickedFile } from '@/services/services';
-import { captureRef } from 'react-native-view-shot';
+import { toPng } from 'html-to-image';
 
+import type { FileExporter, FileImporter, ImageSharer, PickedFile } from '@/services/services';
 
 function downloadUrl(url: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
@@ -27,8 +27,11 @@ export const browserFileImporter: FileImporter = {
     }),
 };
 
+// view-shot uses html2canvas in a browser, which misplaces text under Tailwind's base styles and in a scaled view.
 export const browserImageSharer: ImageSharer = {
   async shareView(view, size) {
-    downloadUrl(await captureRef(view, { ...size, format: 'png', result: 'data-uri' }), 'daymark.png');
+    // In a browser, a View's ref is its DOM element.
+    const element = view as unknown as HTMLElement;
+    downloadUrl(await toPng(element, { pixelRatio: size.width / element.offsetWidth }), 'daymark.png');
   },
 };
