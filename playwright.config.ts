@@ -23,12 +23,13 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
     locale: 'en-US',
     timezoneId: 'America/New_York',
     launchOptions: { executablePath, args: ['--font-render-hinting=none'] },
   },
   webServer: {
-    command: `npx expo serve dev --port ${PORT}`,
+    command: `npx expo serve dev/dist --port ${PORT}`,
     port: PORT,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },
