@@ -5,7 +5,7 @@ import { THEME_COLORS, type ColorScheme } from '@/constants/theme';
 
 extend([a11yPlugin]);
 
-const MIN_CONTRAST: Record<ColorScheme, number> = { dark: 3.5, light: 2 };
+const MIN_CONTRAST: Record<ColorScheme, number> = { dark: 4, light: 2 };
 const LIGHTNESS_STEP = 0.04;
 
 export function applyAlpha(color: string, alpha: number): string {

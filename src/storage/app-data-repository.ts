@@ -14,6 +14,7 @@ import { MIGRATION_STEPS, runMigrations, type MigrationStep, type UnvalidatedDat
 import { serializeRawData } from './raw-data';
 import { readLatestManifest, readLatestRevision, type StoredRevision } from './read-revision';
 import { createRevisionWriter } from './revision-writer';
+import { createSerialQueue } from './serial-queue';
 
 /** Operations run one at a time, in call order. */
 export interface AppDataRepository {
@@ -54,14 +55,8 @@ export function createAppDataRepository(
 ): AppDataRepository {
   const { commitRevision } = createRevisionWriter(keyValueStore);
   let committedChunks: ChunksByCollection = {};
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const { enqueue } = createSerialQueue();
   let waitingSave: { appData: AppData; completion: Promise<void> } | null = null;
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
 
   async function commitMigration(revision: StoredRevision): Promise<AppData> {
     try {
@@ -94,7 +89,7 @@ export function createAppDataRepository(
     }
     const save = {
       appData,
-      completion: enqueueOperation(async (): Promise<void> => {
+      completion: enqueue(async (): Promise<void> => {
         waitingSave = null;
         committedChunks = await commitRevision(save.appData, committedChunks);
       }),
@@ -104,9 +99,9 @@ export function createAppDataRepository(
   }
 
   return {
-    loadAppData: () => enqueueOperation(loadAppData),
+    loadAppData: () => enqueue(loadAppData),
     saveAppData,
-    exportRawData: () => enqueueOperation(() => serializeRawData(keyValueStore)),
-    readLockSetting: () => enqueueOperation(() => readLockSetting(keyValueStore)),
+    exportRawData: () => enqueue(() => serializeRawData(keyValueStore)),
+    readLockSetting: () => enqueue(() => readLockSetting(keyValueStore)),
   };
 }

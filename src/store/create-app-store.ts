@@ -5,12 +5,12 @@ import type { AppData } from '@/domain/schemas';
 import { readTimestamp } from '@/services/read-timestamp';
 import type { Services } from '@/services/services';
 import type { AppDataRepository } from '@/storage/app-data-repository';
+import { createSerialQueue } from '@/storage/serial-queue';
 
 import { setNow } from './device-slice';
 import { confirmCommit } from './persistence-slice';
 import { saveLatestAppData } from './persistence-thunks';
 import { rootReducer, type AppDispatch, type RootState, type StoreDependencies } from './root-reducer';
-import { createSerialQueue } from './serial-queue';
 import { syncSurfaces } from './sync-surfaces';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };

@@ -2,12 +2,12 @@ import { combineSlices, type ThunkAction, type ThunkDispatch, type UnknownAction
 
 import type { Services } from '@/services/services';
 import type { AppDataRepository } from '@/storage/app-data-repository';
+import type { SerialQueue } from '@/storage/serial-queue';
 
 import { dataSlice } from './data-slice';
 import { deviceSlice } from './device-slice';
 import { lockSlice } from './lock-slice';
 import { persistenceSlice } from './persistence-slice';
-import type { SerialQueue } from './serial-queue';
 import { surfacesSlice } from './surfaces-slice';
 import { uiSlice } from './ui-slice';
 

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 import { findControl, pickDate, press, pressEach, test } from './preview-test';
 
@@ -31,7 +30,7 @@ test('a new habit survives a reload', async ({ page }) => {
 test('a reset survives a reload', async ({ page }) => {
   await addBackdatedHabit(page);
   await press(page, 'Log reset');
-  await page.getByLabel('Note').fill('Long day');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Long day');
   await press(page, 'Log reset');
   await expect(findControl(page, 'Undo')).toBeVisible();
 
@@ -84,7 +83,7 @@ test('a backup moves the history to a fresh install', async ({ page }) => {
   const fileChooser = page.waitForEvent('filechooser');
   await press(page, 'Restore from a backup');
   await (await fileChooser).setFiles(backupPath);
-  await press(page, /^(Restore|Replace)/);
+  await press(page, 'Restore');
 
   await expect(page.getByRole('timer')).toHaveCount(3);
 });

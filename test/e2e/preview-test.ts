@@ -2,8 +2,8 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { NOW } from '../fixtures/builders';
 
-// react-native-confetti-cannon requests the native animation driver, which a browser lacks.
-const EXPECTED_WARNING = /useNativeDriver/;
+// Browser-only library warnings: confetti requests the native animation driver, and a sheet's input looks for a node handle.
+const EXPECTED_WARNING = /useNativeDriver|could not find scrollable ref/;
 
 /** Starts the clock at `NOW`, and fails a test that logs a problem or requests anything but the preview's files. */
 export const test = baseTest.extend({

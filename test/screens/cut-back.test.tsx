@@ -66,7 +66,7 @@ it('starts a new day after a night in the background', async () => {
 
   await app.resumeAt('2027-01-11T07:00:00.000-05:00');
 
-  expect(screen.getByText('0 of 3 glasses')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Today: 0 of 3 glasses')).toBeOnTheScreen();
   expect(screen.getByText('11 days in a row within limit')).toBeOnTheScreen();
 });
 

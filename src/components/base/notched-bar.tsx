@@ -13,7 +13,7 @@ interface NotchedBarProps {
 /** A decorative progress bar. Text beside it must state the same progress. */
 export function NotchedBar({ progress, color, notchCount = 14 }: NotchedBarProps): ReactElement {
   const { colors } = useTheme();
-  const filledCount = Math.min(notchCount, Math.round(progress * notchCount));
+  const filledCount = progress > 0 ? Math.max(1, Math.min(notchCount, Math.round(progress * notchCount))) : 0;
 
   return (
     <View aria-hidden className="h-2 flex-row gap-[3px] px-0.5">

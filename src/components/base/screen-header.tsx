@@ -6,6 +6,8 @@ import { AppText } from './app-text';
 import { Emoji } from './emoji';
 import { IconButton } from './icon-button';
 
+const MAX_REGULAR_TITLE_LENGTH = 22;
+
 interface ScreenHeaderProps {
   title?: string;
   emoji?: string;
@@ -27,7 +29,12 @@ export function ScreenHeader({ title, emoji, hasCloseButton = false, action }: S
       <View className="flex-1 flex-row items-center justify-center gap-2">
         {emoji !== undefined && <Emoji emoji={emoji} size={18} />}
         {title !== undefined && (
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} className="shrink text-center">
+          <AppText
+            role="heading"
+            variant={title.length > MAX_REGULAR_TITLE_LENGTH ? 'dataStrong' : 'heading'}
+            maxFontSizeMultiplier={1.3}
+            className="shrink text-center"
+          >
             {title}
           </AppText>
         )}

@@ -19,10 +19,13 @@ export interface Statistic {
   onPress?: () => void;
 }
 
-const CELL_CLASS_NAME = 'min-h-11 flex-1 items-center justify-center gap-0.5 px-2';
+const CELL_CLASS_NAME = 'min-h-11 items-center justify-center gap-0.5 px-1.5';
+/** Cells have equal widths up to this many characters. A longer value takes width from the others. */
+const REGULAR_VALUE_LENGTH = 8;
 
 function StatisticCell({ label, value, color, onPress, accessibilityLabel }: Statistic): ReactElement {
   const accessibleName = accessibilityLabel ?? `${label}: ${value}`;
+  const style = { flex: Math.max(REGULAR_VALUE_LENGTH, value.length) };
   const content = (
     <>
       <FittedText text={value} variant="statistic" color={color} />
@@ -35,11 +38,11 @@ function StatisticCell({ label, value, color, onPress, accessibilityLabel }: Sta
     </>
   );
   return onPress ? (
-    <Touchable aria-label={accessibleName} onPress={onPress} className={CELL_CLASS_NAME}>
+    <Touchable aria-label={accessibleName} onPress={onPress} className={CELL_CLASS_NAME} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={accessibleName} className={CELL_CLASS_NAME}>
+    <View accessible role="group" aria-label={accessibleName} className={CELL_CLASS_NAME} style={style}>
       {content}
     </View>
   );

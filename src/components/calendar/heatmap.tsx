@@ -15,8 +15,6 @@ import type { HabitOverview } from '@/store/habit-selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectLocale } from '@/store/selectors';
 
-import { DAY_STATUS_STYLES } from './day-status-styles';
-
 const MONTH_COUNT = 6;
 const CELL_PITCH = 12;
 const CELL_SIZE = 10;
@@ -24,18 +22,28 @@ const CELL_SIZE = 10;
 /** Relapses are circles and over-limit days are diamonds, so colour is not the only signal. */
 function HeatmapCell({ status, x, y }: { status: DayStatus; x: number; y: number }): ReactElement {
   const { colors } = useTheme();
-  const color = colors[DAY_STATUS_STYLES[status].color];
   const radius = CELL_SIZE / 2;
   switch (status) {
     case 'relapse':
-      return <Circle cx={x + radius} cy={y + radius} r={radius} fill={color} />;
+      return <Circle cx={x + radius} cy={y + radius} r={radius} fill={colors.relapseFill} />;
     case 'overLimit':
       return (
-        <Path d={`M${x + radius} ${y}l${radius} ${radius}l${-radius} ${radius}l${-radius} ${-radius}z`} fill={color} />
+        <Path
+          d={`M${x + radius} ${y}l${radius} ${radius}l${-radius} ${radius}l${-radius} ${-radius}z`}
+          fill={colors.overLimitFill}
+        />
       );
     case 'inProgress':
       return (
-        <Rect x={x + 0.5} y={y + 0.5} width={CELL_SIZE - 1} height={CELL_SIZE - 1} rx={2} fill="none" stroke={color} />
+        <Rect
+          x={x + 0.5}
+          y={y + 0.5}
+          width={CELL_SIZE - 1}
+          height={CELL_SIZE - 1}
+          rx={2}
+          fill="none"
+          stroke={colors.link}
+        />
       );
     default:
       return (
@@ -45,8 +53,8 @@ function HeatmapCell({ status, x, y }: { status: DayStatus; x: number; y: number
           width={CELL_SIZE}
           height={CELL_SIZE}
           rx={2.5}
-          fill={status === 'clean' ? color : colors.inactiveTrack}
-          fillOpacity={status === 'clean' ? 0.8 : 0.5}
+          fill={status === 'clean' ? colors.cleanFill : colors.inactiveTrack}
+          fillOpacity={status === 'clean' ? 1 : 0.5}
         />
       );
   }

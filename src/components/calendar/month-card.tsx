@@ -30,7 +30,7 @@ const LEGEND_STATUSES: Record<HabitMode, DayStatus[]> = {
 
 function Legend({ mode }: { mode: HabitMode }): ReactElement {
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-3.5 gap-y-1">
+    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 px-4">
       {LEGEND_STATUSES[mode].map((status) => {
         const { label, icon, color } = DAY_STATUS_STYLES[status];
         return (

@@ -32,7 +32,7 @@ export function MonthPickerSheet({ monthStart, today, onPick, onClose }: MonthPi
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonthsToDate(`${selectedYear}-01-01`, index));
 
   return (
-    <Sheet title={`Go to a month in ${selectedYear}`} onClose={onClose}>
+    <Sheet title={`Months of ${selectedYear}`} onClose={onClose}>
       <View role="radiogroup" aria-label="Year" className="-mx-5">
         <FlatList
           horizontal

@@ -5,6 +5,7 @@ import { convertPassedRelapses } from '@/domain/start-change';
 import type { LocalDate } from '@/domain/time/local-date';
 import { resolveWallClock } from '@/domain/time/timestamp';
 import { formatConvertedResets } from '@/formatting/habit-text';
+import { formatRecordCounts } from '@/formatting/record-counts';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useServices } from '@/hooks/use-services';
 import { readTimestamp } from '@/services/read-timestamp';
@@ -35,19 +36,18 @@ export function useDayCommands({ overview, date, records }: EditedDay): DayComma
   const { habit, history, today } = overview;
   const { clock, createId } = useServices();
   const store = useAppStore();
-  const { formatDate, formatCount } = useFormatter();
+  const formatter = useFormatter();
   const { openResetSheet, openAmountSheet } = useRecordSheets();
   const applyEdit = useApplyEdit(overview);
 
-  const dateText = formatDate(date);
+  const dateText = formatter.formatDate(date);
   const isBeforeStart = date < getRecordDate(habit.startAt, today);
   const createEdit = (): DayEdit => ({ habitId: habit.id, date, now: readTimestamp(clock) });
-  const resetsText = records.resets.length > 0 && formatCount(records.resets.length, 'reset');
-  const usesText = records.useLogs.length > 0 && formatCount(records.useLogs.length, 'logged use');
 
   return {
     isBeforeStart,
     markClean() {
+      const [resetsText] = formatRecordCounts({ resets: records.resets }, formatter);
       const confirmation = {
         title: `Mark ${dateText} clean?`,
         message: `This removes ${resetsText}.`,
@@ -65,7 +65,9 @@ export function useDayCommands({ overview, date, records }: EditedDay): DayComma
     },
     logAmount: () => openAmountSheet({ habit, calendarAt: date === today ? undefined : getNoonTimestamp(date, clock) }),
     clear() {
-      const recordsText = [resetsText, usesText].filter(Boolean).join(' and ');
+      const recordsText = formatRecordCounts({ resets: records.resets, useLogs: records.useLogs }, formatter).join(
+        ' and ',
+      );
       const confirmation: Confirmation = {
         title: `Clear ${dateText}?`,
         message: `This removes ${recordsText}.`,

@@ -7,6 +7,7 @@ import { NotchedBar } from '@/components/base/notched-bar';
 import { SectionLabel } from '@/components/base/section-label';
 import { LogOneButton } from '@/components/habit/log-one-button';
 import type { Usage } from '@/domain/usage';
+import { formatAmountOfLimit } from '@/formatting/habit-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHabitColor } from '@/hooks/use-habit-color';
 import { useTheme } from '@/hooks/use-theme';
@@ -16,6 +17,7 @@ const MAX_NOTCH_COUNT = 20;
 
 export function TodayUsageCard({ overview, usage }: { overview: HabitOverview; usage: Usage }): ReactElement {
   const { todayAmount, todayLimit, withinLimitDayCount } = usage;
+  const { unitLabel } = overview.habit;
   const { colors } = useTheme();
   const { formatCount } = useFormatter();
   const habitColor = useHabitColor(overview);
@@ -37,19 +39,27 @@ export function TodayUsageCard({ overview, usage }: { overview: HabitOverview; u
         )}
       </SectionLabel>
       <View className="flex-row items-center gap-3">
-        <AppText variant="counter" color={isOverLimit ? 'overLimit' : 'foreground'} className="flex-1">
-          {todayAmount}
+        <View
+          accessible
+          role="group"
+          aria-label={`Today: ${formatAmountOfLimit(todayAmount, todayLimit, unitLabel)}`}
+          className="flex-1 flex-row items-baseline gap-2"
+        >
+          <AppText variant="counter" color={isOverLimit ? 'overLimit' : 'foreground'}>
+            {todayAmount}
+          </AppText>
           <AppText
             variant="counterUnit"
             color="foregroundMuted"
-          >{` of ${todayLimit} ${overview.habit.unitLabel}`}</AppText>
-        </AppText>
+            className="flex-1"
+          >{`of ${todayLimit} ${unitLabel}`}</AppText>
+        </View>
         <LogOneButton habit={overview.habit} />
       </View>
       <NotchedBar
         progress={todayAmount / todayLimit}
         notchCount={Math.min(todayLimit, MAX_NOTCH_COUNT)}
-        color={isOverLimit ? colors.overLimit : habitColor}
+        color={isOverLimit ? colors.overLimitFill : habitColor}
       />
     </Card>
   );

@@ -2,24 +2,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/base/button';
-import { filterByHabit } from '@/domain/habit-lookup';
 import type { Habit } from '@/domain/schemas';
+import { formatRecordCounts } from '@/formatting/record-counts';
 import { useDialog } from '@/hooks/use-dialog';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useServices } from '@/hooks/use-services';
 import { readTimestamp } from '@/services/read-timestamp';
 import { deleteHabit, setHabitArchived } from '@/store/data-slice';
 import { useAppStore } from '@/store/hooks';
-import { selectAppData } from '@/store/selectors';
+import {
+  selectDayOverrides,
+  selectJournalEntries,
+  selectResets,
+  selectUrges,
+  selectUseLogs,
+} from '@/store/record-selectors';
 import { showToast } from '@/store/ui-slice';
-
-const RECORD_NOUNS = [
-  ['resets', 'reset'],
-  ['useLogs', 'logged use'],
-  ['urges', 'urge'],
-  ['journalEntries', 'journal note'],
-  ['dayOverrides', 'marked day'],
-] as const;
 
 interface HabitRemovalActionsProps {
   habit: Habit;
@@ -30,7 +28,7 @@ interface HabitRemovalActionsProps {
 
 export function HabitRemovalActions({ habit, isDirty, onLeave }: HabitRemovalActionsProps): ReactElement {
   const { clock } = useServices();
-  const { formatCount } = useFormatter();
+  const formatter = useFormatter();
   const store = useAppStore();
   const openDialog = useDialog();
 
@@ -56,14 +54,18 @@ export function HabitRemovalActions({ habit, isDirty, onLeave }: HabitRemovalAct
     });
 
   const confirmDelete = (): void => {
-    const appData = selectAppData(store.getState());
+    const state = store.getState();
+    const records = {
+      resets: selectResets(state, habit.id),
+      useLogs: selectUseLogs(state, habit.id),
+      dayOverrides: selectDayOverrides(state, habit.id),
+      urges: selectUrges(state, habit.id),
+      journalEntries: selectJournalEntries(state, habit.id),
+    };
     openDialog({
       title: `Delete ${habit.name}?`,
       message: "This removes the habit, its counter and all its records. It can't be undone.",
-      details: RECORD_NOUNS.flatMap(([collection, noun]) => {
-        const recordCount = filterByHabit<{ habitId: string }>(appData[collection], habit.id).length;
-        return recordCount > 0 ? [formatCount(recordCount, noun)] : [];
-      }),
+      details: formatRecordCounts(records, formatter),
       actions: [
         ...(habit.archived ? [] : [{ label: 'Archive instead', onPress: handleArchive }]),
         { label: 'Delete for good', variant: 'danger', onPress: handleDelete },

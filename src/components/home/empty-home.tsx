@@ -27,7 +27,7 @@ export function EmptyHome(): ReactElement {
           Day one starts here
         </AppText>
         <AppText color="foregroundMuted" className="text-center">
-          {'Pick something to quit or cut back on.\nNo account. Nothing leaves this phone.'}
+          Pick something to quit or cut back on. No&nbsp;account. Nothing leaves this phone.
         </AppText>
         <View className="mt-2 gap-1 self-stretch">
           <Button

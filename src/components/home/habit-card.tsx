@@ -21,6 +21,8 @@ import { HabitCardCounter } from './habit-card-counter';
 import { HabitCardProgress } from './habit-card-progress';
 import { formatCardSubtitle } from './habit-card-subtitle';
 
+const MAX_REGULAR_NAME_LENGTH = 22;
+
 function HabitCardContent({ overview }: { overview: HabitOverview }): ReactElement {
   const { habit, summary } = overview;
   const { colors } = useTheme();
@@ -52,7 +54,7 @@ function HabitCardContent({ overview }: { overview: HabitOverview }): ReactEleme
       >
         <EmojiTile emoji={habit.emoji} color={color} />
         <View className="flex-1">
-          <AppText variant="heading">{habit.name}</AppText>
+          <AppText variant={habit.name.length > MAX_REGULAR_NAME_LENGTH ? 'button' : 'heading'}>{habit.name}</AppText>
           <AppText variant="caption" color="foregroundMuted">
             {summary.isConquered && (
               <AppText variant="captionStrong" color="conquered">

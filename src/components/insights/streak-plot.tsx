@@ -65,7 +65,7 @@ export function StreakPlot({ series, scale, color, selectedPoint }: StreakPlotPr
         strokeLinecap="round"
       />
       {resetPath !== '' && (
-        <Path d={resetPath} stroke={colors.relapse} strokeWidth={isDense ? 2 : 9} strokeLinecap="round" />
+        <Path d={resetPath} stroke={colors.relapseFill} strokeWidth={isDense ? 2 : 9} strokeLinecap="round" />
       )}
       {selectedPoint && (
         <Path
@@ -78,7 +78,7 @@ export function StreakPlot({ series, scale, color, selectedPoint }: StreakPlotPr
         cx={getX(markedPoint.epochMs)}
         cy={scale.getY(markedPoint.durationMs)}
         r={6}
-        fill={markedPoint.isReset ? colors.relapse : color}
+        fill={markedPoint.isReset ? colors.relapseFill : color}
         stroke={colors.onPrimary}
         strokeWidth={2}
       />

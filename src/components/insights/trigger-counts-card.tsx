@@ -44,7 +44,7 @@ export function TriggerCountsCard({ resets }: { resets: readonly Reset[] }): Rea
               <AppText className="shrink">{label}</AppText>
               <AppText variant="dataStrong">{countText}</AppText>
             </View>
-            <ProportionBar fraction={resetCount / maxResetCount} color={colors.relapse} />
+            <ProportionBar fraction={resetCount / maxResetCount} color={colors.relapseFill} />
           </View>
         );
       })}

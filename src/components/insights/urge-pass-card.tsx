@@ -33,7 +33,7 @@ export function UrgePassCard({ passRate }: { passRate: UrgePassRate }): ReactEle
       aria-label={`Urges that passed: ${percent === null ? '' : `${percent}%, `}${countText}. ${caption}`}
       className="flex-row items-center gap-4 p-4"
     >
-      <Dial size={DIAL_SIZE} progress={(percent ?? 0) / 100} color={colors.clean}>
+      <Dial size={DIAL_SIZE} progress={(percent ?? 0) / 100} color={colors.cleanFill}>
         <AppText variant="title" color={percent === null ? 'foregroundMuted' : 'foreground'} allowFontScaling={false}>
           {percent === null ? '–' : `${percent}%`}
         </AppText>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { THEME_COLORS } from '@/constants/theme';
 import type { UsageBucket } from '@/domain/usage-series';
-import { adjustColorForDisplay } from '@/formatting/color';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { ChartScale } from './chart-frame';
@@ -33,11 +31,10 @@ function createBarPath(index: number, buckets: UsageBucket[], { getX, getY }: Ch
 }
 
 export function UsagePlot({ buckets, scale, color, selectedBucket }: UsagePlotProps): ReactElement {
-  const { scheme, colors } = useTheme();
+  const { colors } = useTheme();
   // The light theme's token is darkened for text, and reads as brown when it fills a bar.
-  const overLimitColor = adjustColorForDisplay(THEME_COLORS.dark.overLimit, scheme);
   const getBarColor = ({ averageAmount, averageLimit }: UsageBucket): string =>
-    averageAmount > averageLimit ? overLimitColor : color;
+    averageAmount > averageLimit ? colors.overLimitFill : color;
   // Bars of one colour share a path, so the number of native views does not follow the range.
   const joinBarPaths = (isIncluded: (bucket: UsageBucket) => boolean): string =>
     `M0 0${buckets.map((bucket, index) => (isIncluded(bucket) ? createBarPath(index, buckets, scale) : '')).join('')}`;
@@ -48,7 +45,7 @@ export function UsagePlot({ buckets, scale, color, selectedBucket }: UsagePlotPr
 
   return (
     <>
-      {[color, overLimitColor].map((barColor, index) => (
+      {[color, colors.overLimitFill].map((barColor, index) => (
         <Path
           key={index}
           d={joinBarPaths((bucket) => getBarColor(bucket) === barColor)}

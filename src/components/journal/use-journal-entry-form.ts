@@ -6,8 +6,8 @@ import * as z from 'zod';
 import { journalEntrySchema, type JournalEntry } from '@/domain/schemas';
 import { useDeleteRecord } from '@/hooks/use-delete-record';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useRecordId } from '@/hooks/use-record-id';
 import { useServices } from '@/hooks/use-services';
+import { useSubmitOnce } from '@/hooks/use-submit-once';
 import { useUndoableDispatch } from '@/hooks/use-undoable-dispatch';
 import type { HabitParamList } from '@/navigation/routes';
 import { readTimestamp } from '@/services/read-timestamp';
@@ -31,11 +31,10 @@ export function useJournalEntryForm(
   onDone: () => void,
 ): JournalEntryForm {
   const store = useAppStore();
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
   const dispatchUndoable = useUndoableDispatch();
   const deleteRecord = useDeleteRecord();
   const [entry] = useState(() => selectJournalEntries(store.getState(), habitId).find(({ id }) => id === entryId));
-  const id = useRecordId(entry?.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: entry?.text ?? '' },
@@ -46,8 +45,8 @@ export function useJournalEntryForm(
     allowRemoval();
     onDone();
   };
-  const submitForm = handleSubmit(({ text }) => {
-    const savedEntry = { id, habitId, at: entry?.at ?? readTimestamp(clock), text };
+  const saveEntry = useSubmitOnce(handleSubmit, ({ text }) => {
+    const savedEntry = { id: entry?.id ?? createId(), habitId, at: entry?.at ?? readTimestamp(clock), text };
     if (text !== entry?.text) {
       dispatchUndoable(saveJournalEntry({ entry: savedEntry }), { title: entry ? 'Note updated' : 'Note saved' });
     }
@@ -57,9 +56,9 @@ export function useJournalEntryForm(
   return {
     control,
     entry,
-    saveEntry: () => void submitForm(),
+    saveEntry,
     deleteEntry: () => {
-      deleteRecord('journalEntries', { id, habitId });
+      if (entry) deleteRecord('journalEntries', entry);
       closeForm();
     },
   };

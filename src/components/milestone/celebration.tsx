@@ -33,7 +33,7 @@ export function Celebration({ overview, onClose }: { overview: HabitOverview; on
   const navigation = useAppNavigation();
   const color = useHabitColor(overview);
   const tone = useAppSelector((state) => selectHabitTone(state, habit));
-  const dialSize = Math.min(250, useWindowDimensions().height * 0.32);
+  const dialSize = Math.min(250, useWindowDimensions().height * 0.29);
   const title = `${useFormatter().formatMilestone(milestone)} ${getStreakLabel(habit.mode)}`;
   useAndroidBack(onClose);
   useAnnouncement(`Milestone reached: ${title}`);
