@@ -61,6 +61,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_BACKGROUND },
       },
     ],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-local-authentication', { faceIDPermission: 'Daymark uses Face ID to keep your history private.' }],
     ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
     './plugins/with-async-storage-size',

@@ -58,5 +58,5 @@ export function describeUrge({ intensity, passed, viaSos, note }: Urge): string 
 
 export function describeMilestoneSeen({ milestoneKey }: MilestoneSeen): string {
   const quantity = milestoneKey.slice(0, -1);
-  return `Reached ${quantity} ${MILESTONE_UNITS[milestoneKey.slice(-1)]}${quantity === '1' ? '' : 's'}`;
+  return `Milestone seen: ${quantity} ${MILESTONE_UNITS[milestoneKey.slice(-1)]}${quantity === '1' ? '' : 's'}`;
 }

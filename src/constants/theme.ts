@@ -71,4 +71,5 @@ export const BRAND_GRADIENT = ['#1F7BFF', '#22D3FF', '#4BE8A5'] as const;
 
 export const SCREEN_MARGIN = 16;
 export const CONTENT_GAP = 12;
+export const TAB_BAR_HEIGHT = 56;
 export const RADII = { control: 14, card: 18, sheet: 26 } as const;

@@ -28,9 +28,9 @@ const TONE_MESSAGES: Record<Tone, Record<ToneMoment, Messages>> = {
       'Being honest about it is how you start again.',
     ],
     overLimit: [
-      'One heavy day does not undo the others.',
-      'You logged it honestly. Tomorrow is a fresh count.',
-      'You can still stop here for today.',
+      'A heavy day does not undo the good ones.',
+      'You logged it honestly. Each day is a fresh count.',
+      'Seeing the number is how it comes down.',
     ],
     milestone: [
       'One day at a time. You did that.',
@@ -45,7 +45,7 @@ const TONE_MESSAGES: Record<Tone, Record<ToneMoment, Messages>> = {
       'Keep breathing until the timer ends.',
       'Decide after the timer, not before.',
     ],
-    urgePassed: ['Recorded as passed.', 'It passed. Your streak is unchanged.', 'One more that passed.'],
+    urgePassed: ['Recorded as passed.', 'It passed. Your streak is unchanged.', 'That urge has passed.'],
     urgeNotPassed: [
       'Recorded as not passed.',
       'Still there. Your streak is unchanged.',
@@ -57,7 +57,7 @@ const TONE_MESSAGES: Record<Tone, Record<ToneMoment, Messages>> = {
       'Over the limit. The counter keeps running.',
       'Limit exceeded for this day.',
     ],
-    milestone: ['The counter keeps running.', 'Recorded. On to the next one.', 'Another mark on the record.'],
+    milestone: ['The counter keeps running.', 'Recorded. On to the next one.', 'A mark on the record.'],
   },
   tough: {
     sos: [
@@ -77,11 +77,7 @@ const TONE_MESSAGES: Record<Tone, Record<ToneMoment, Messages>> = {
       'It happened. Find the cause and fix it.',
       'No excuses, no spiral. Back to work.',
     ],
-    overLimit: [
-      'You set that limit. Stop here.',
-      "Over the line. Don't make it two days.",
-      "That's past your number. Enough.",
-    ],
+    overLimit: ['You set that limit. Keep to it.', 'Over the line. Work out why.', "That's past your number. Enough."],
     milestone: ["Earned. Now don't coast.", 'Good. Go and get the next one.', 'You did the work. Keep doing it.'],
   },
 };

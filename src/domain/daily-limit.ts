@@ -25,9 +25,18 @@ export function isOverLimit(habit: Habit, date: LocalDate, amount: number): bool
   return dailyLimit !== null && amount > dailyLimit;
 }
 
-/** Returns `previousLimits` for a limit that changes on `today`: the current limit stays in force until yesterday. */
-export function appendPreviousLimit({ previousLimits, dailyLimit }: Habit, today: LocalDate): Habit['previousLimits'] {
+/**
+ * Returns `previousLimits` for a limit that changes on `today`. Yesterday's limit is recorded, unless the old limit was
+ * mistyped. An entry that ends today or later, written before the clock was set back, would override the new limit.
+ */
+export function closePreviousLimits(
+  habit: Habit,
+  today: LocalDate,
+  isLimitCorrection: boolean,
+): Habit['previousLimits'] {
   const untilDate = addDaysToDate(today, -1);
-  if (dailyLimit === null || previousLimits.some((entry) => entry.untilDate === untilDate)) return previousLimits;
-  return [...previousLimits, { untilDate, dailyLimit }];
+  const dailyLimit = getDailyLimit(habit, untilDate);
+  const pastLimits = habit.previousLimits.filter((entry) => entry.untilDate < today);
+  const hasEntry = pastLimits.some((entry) => entry.untilDate === untilDate);
+  return dailyLimit === null || hasEntry || isLimitCorrection ? pastLimits : [...pastLimits, { untilDate, dailyLimit }];
 }

@@ -30,7 +30,7 @@ export interface GradeInputs {
   bonusDayCount: number;
 }
 
-export interface GradeRise {
+interface GradeRise {
   grade: Grade;
   dayCount: number;
 }

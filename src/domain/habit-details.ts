@@ -1,4 +1,4 @@
-import { appendPreviousLimit } from './daily-limit';
+import { closePreviousLimits, getDailyLimit } from './daily-limit';
 import type { Habit } from './schemas';
 import type { LocalDate } from './time/local-date';
 import type { Timestamp } from './time/timestamp';
@@ -17,10 +17,6 @@ export function applyHabitDetails(
   { today, isLimitCorrection }: { today: LocalDate; isLimitCorrection: boolean },
 ): Habit {
   if (details.mode === 'quit') return { ...habit, ...details, previousLimits: [] };
-  const shouldKeepOldLimit = details.dailyLimit !== habit.dailyLimit && !isLimitCorrection;
-  return {
-    ...habit,
-    ...details,
-    previousLimits: shouldKeepOldLimit ? appendPreviousLimit(habit, today) : habit.previousLimits,
-  };
+  if (details.dailyLimit === getDailyLimit(habit, today)) return { ...habit, ...details };
+  return { ...habit, ...details, previousLimits: closePreviousLimits(habit, today, isLimitCorrection) };
 }

@@ -1,5 +1,5 @@
 import { isOverLimit, sumDailyLimits } from './daily-limit';
-import { countCompletedDays, getDayAmount } from './day-status';
+import { countCompletedDays, getDayAmount, getDayStatus } from './day-status';
 import type { HabitHistory } from './habit-history';
 import { CHART_RANGE_DAY_COUNTS, type ChartRange } from './streak-series';
 import { addDaysToDate, countDaysBetween, type LocalDate } from './time/local-date';
@@ -23,6 +23,7 @@ export interface UsageSeries {
   bucketDayCount: number;
   /** Oldest first. */
   buckets: UsageBucket[];
+  /** Excludes a date that the user marked clean. */
   overLimitDayCount: number;
 }
 
@@ -55,7 +56,7 @@ export function buildUsageSeries(history: HabitHistory, range: ChartRange, today
     const amount = getDayAmount(history, date, today);
     const index = Math.floor(countDaysBetween(date, lastDate) / bucketDayCount);
     amountSums[index] = (amountSums[index] ?? 0) + amount;
-    if (isOverLimit(history.habit, date, amount)) overLimitDayCount++;
+    if (isOverLimit(history.habit, date, amount) && getDayStatus(history, date, today) !== 'clean') overLimitDayCount++;
   }
 
   const buckets = amountSums.map((amountSum, index) => {

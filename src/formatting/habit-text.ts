@@ -26,3 +26,11 @@ export function formatConvertedResets(resetCount: number): string {
     ? 'A day that you marked as a relapse becomes a reset, and your streak counts from your latest reset.'
     : `${resetCount} days that you marked as relapses become resets, and your streak counts from your latest reset.`;
 }
+
+/** Follows "days". A cut-back habit's clean days can include use. */
+export function getCleanDayLabel(mode: HabitMode): string {
+  return mode === 'quit' ? 'clean' : 'within your limit';
+}
+
+/** Accompanies the F of a habit without a tracked day, so that it does not read as failure. */
+export const FIRST_DAY_GRADE_CAPTION = 'Your grade rises after your first day.';

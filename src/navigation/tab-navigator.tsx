@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/base/icon';
+import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
@@ -14,7 +15,6 @@ import type { TabParamList } from './routes';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = { Home: 'sunrise', Settings: 'sliders' };
-const TAB_BAR_HEIGHT = 56;
 
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();

@@ -34,7 +34,12 @@ export function EditHabitScreen({ overview, navigation }: HabitScreenProps<'Edit
   return (
     <HabitFormLayout title="Edit habit" control={control} onSave={() => void submitForm()}>
       <AppearanceFields control={control} />
-      <GoalFields control={control} storedLimit={habit.dailyLimit} hasUseLogs={history.amountByDate.size > 0} />
+      <GoalFields
+        control={control}
+        storedLimit={habit.dailyLimit}
+        hasUseLogs={history.amountByDate.size > 0}
+        hasResets={history.resets.length > 0}
+      />
       <SupportFields control={control} />
       <HabitRemovalActions habit={habit} isDirty={formState.isDirty} onLeave={leaveHabit} />
     </HabitFormLayout>

@@ -15,7 +15,7 @@ export function isRepositoryKey(key: string): boolean {
   return KEY_PATTERN.test(key);
 }
 
-export function isManifestKey(key: string): boolean {
+function isManifestKey(key: string): boolean {
   return key.startsWith(MANIFEST_KEY_PREFIX);
 }
 

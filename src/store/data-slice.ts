@@ -1,4 +1,5 @@
 import { createAction, createSlice, freeze, original, type Draft, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import * as dayEdits from '@/domain/edits/day-edits';
 import * as habitEdits from '@/domain/edits/habit-edits';
@@ -21,8 +22,12 @@ function createReducer<Payload>(reduce: (state: DataState, payload: Payload) => 
   return (state, { payload }) => freeze(reduce(original(state) as DataState, payload));
 }
 
+/** An edit that changes nothing, such as the second tap of a double tap, leaves the first one undoable. */
 function createUndoableReducer<Payload>(edit: Edit<Payload>): EditReducer<Payload> {
-  return createReducer(({ appData }, payload) => ({ appData: edit(appData, payload), undoAppData: appData }));
+  return createReducer((state, payload) => {
+    const appData = edit(state.appData, payload);
+    return shallowEqual(appData, state.appData) ? state : { appData, undoAppData: state.appData };
+  });
 }
 
 /** Applies `edit` to both versions, so that a later Undo does not reverse it. */

@@ -30,6 +30,7 @@ export const selectFormatter = createSelector(
 
 export const selectHasSaveFailed = (state: RootState): boolean => state.persistence.hasSaveFailed;
 export const selectHasActiveTask = (state: RootState): boolean => state.ui.activeTaskCount > 0;
+export const selectHasToastAppeared = (state: RootState): boolean => state.ui.hasToastAppeared;
 export const selectPendingUrl = (state: RootState): string | null => state.ui.pendingUrl;
 
 /** An `undo` toast disappears as soon as its action can no longer be undone. */

@@ -9,13 +9,15 @@ export interface ToastContent {
 
 interface UiState {
   toast: ToastContent | null;
+  /** False while the toast waits behind the lock screen. */
+  hasToastAppeared: boolean;
   /** The number of open forms, sheets and SOS sessions. */
   activeTaskCount: number;
   /** A deep link that has not been opened yet, for example because the app is locked. */
   pendingUrl: string | null;
 }
 
-const initialState: UiState = { toast: null, activeTaskCount: 0, pendingUrl: null };
+const initialState: UiState = { toast: null, hasToastAppeared: false, activeTaskCount: 0, pendingUrl: null };
 
 export const uiSlice = createSlice({
   name: 'ui',
@@ -23,6 +25,10 @@ export const uiSlice = createSlice({
   reducers: {
     showToast(state, { payload }: PayloadAction<ToastContent>) {
       state.toast = payload;
+      state.hasToastAppeared = false;
+    },
+    markToastAppeared(state) {
+      state.hasToastAppeared = true;
     },
     dismissToast(state) {
       state.toast = null;
@@ -39,4 +45,4 @@ export const uiSlice = createSlice({
   },
 });
 
-export const { showToast, dismissToast, beginTask, endTask, setPendingUrl } = uiSlice.actions;
+export const { showToast, markToastAppeared, dismissToast, beginTask, endTask, setPendingUrl } = uiSlice.actions;

@@ -16,7 +16,7 @@ async function swipe(translationX) {
 
 it.each([
   'Friday, January 1, Unknown',
-  'Monday, January 4, Clean',
+  'Monday, January 4, Within limit',
   'Friday, January 8, Over limit',
   'Saturday, January 9, Relapse',
   'Sunday, January 10, today, In progress',
@@ -61,7 +61,7 @@ it("shows the month's totals", async () => {
 it('describes the heatmap for screen readers', async () => {
   await renderCalendar({}, { resets: [buildReset()] });
 
-  expect(screen.getByRole('img', { name: '9 clean days, 1 relapse day' })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: '9 days clean, 1 relapse day' })).toBeOnTheScreen();
 });
 
 it('steps to the previous month with a tap', async () => {

@@ -114,10 +114,28 @@ it('celebrates a milestone again in a new streak', async () => {
   expect(screen.getByRole('heading', { name: '1 day clean' })).toBeOnTheScreen();
 });
 
-it('links to the backup at one week', async () => {
-  await renderUnseen({});
+it('exports a backup from the 1-week celebration', async () => {
+  const app = await renderUnseen({});
 
-  await press(/^Keep a backup/);
+  await press(/^Export a backup/);
 
-  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect(app.services.fileExporter.shareTextFile).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'daymark-backup-2027-01-10.json' }),
+  );
+});
+
+it('suggests a backup when a backdated start passes one week', async () => {
+  await renderUnseen({ startAt: getTimestampBefore({ days: 4000 }) });
+
+  expect(screen.getByRole('button', { name: /^Export a backup/ })).toBeOnTheScreen();
+});
+
+it('does not suggest a backup again at two weeks', async () => {
+  const app = await renderHabit();
+
+  await app.resumeAt('2027-01-15T09:00:00.000-05:00');
+  await advanceTimers(1000);
+
+  expect(screen.getByRole('heading', { name: '2 weeks clean' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Export a backup/ })).toBeNull();
 });

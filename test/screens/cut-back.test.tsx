@@ -35,7 +35,7 @@ it('answers going over the limit with a tone-matched line', async () => {
 
   await press('Log one for Vaping');
 
-  expect(screen.getByText('You set that limit. Stop here.')).toBeOnTheScreen();
+  expect(screen.getByText('You set that limit. Keep to it.')).toBeOnTheScreen();
 });
 
 it('keeps the counter running when the limit is exceeded', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDayOverride, buildReset, buildUrge, buildUseLog, getTimestampBefore, NOW } from '../fixtures/builders';
 import { renderHabitDetail } from '../setup/render-app';
-import { enterText, press } from '../setup/user-actions';
+import { doublePress, enterText, pickTime, press } from '../setup/user-actions';
 
 const STARTED_TODAY = { startAt: getTimestampBefore({ hours: 1 }) };
 
@@ -230,5 +230,40 @@ describe('stepping', () => {
     await renderDay(10);
 
     expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+  });
+});
+
+it('keeps the UTC offset when a reset from another time zone is edited', async () => {
+  const app = await renderDay(9, {}, { resets: [buildReset({ at: '2027-01-09T07:00:00.000+08:00' })] });
+
+  await press(/^Edit Reset/);
+  await pickTime('07:05');
+  await press('Save');
+
+  expect((await app.loadStoredAppData()).resets[0].at).toBe('2027-01-09T07:05:00.000+08:00');
+});
+
+describe('Undo after a double tap', () => {
+  it.each([
+    [/^Edit Reset/, 'Delete'],
+    ['Clear', 'Clear day'],
+    ['Mark clean', 'Mark clean'],
+  ])('restores the reset removed by %s and %s', async (firstName, secondName) => {
+    const app = await renderDay(9, {}, { resets: [buildReset()] });
+    await press(firstName);
+    await doublePress(secondName);
+
+    await press('Undo');
+
+    expect((await app.loadStoredAppData()).resets).toHaveLength(1);
+  });
+
+  it.each(['Mark clean', 'Add relapse'])('removes the override written by %s', async (name) => {
+    const app = await renderDay(9, STARTED_TODAY);
+    await doublePress(name);
+
+    await press('Undo');
+
+    expect((await app.loadStoredAppData()).dayOverrides).toEqual([]);
   });
 });

@@ -91,7 +91,7 @@ describe('a cut-back habit', () => {
     await enterText('Daily limit', '1');
     await press('Save');
 
-    expect(screen.getByRole('button', { name: 'Saturday, January 9, Clean' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Saturday, January 9, Within limit' })).toBeOnTheScreen();
   });
 
   it('counts past days again when the limit was mistyped', async () => {
@@ -166,5 +166,25 @@ describe('removing', () => {
     await press('Archive instead');
 
     expect(await app.loadStoredAppData()).toMatchObject({ habits: [{ archived: true }], ...records });
+  });
+});
+
+describe('switching to Quit without use logs', () => {
+  async function chooseSwitch(buttonName) {
+    const app = await renderForm({ mode: 'cutback' });
+    await press('Quit', 'radio');
+    await press('Save');
+    await doublePress(buttonName);
+    return (await app.loadStoredAppData()).habits;
+  }
+
+  it('starts one new habit from now', async () => {
+    expect(await chooseSwitch('Start quitting')).toMatchObject([{ archived: true }, { mode: 'quit', startAt: NOW }]);
+  });
+
+  it('keeps the counter when the user says that it was clean time', async () => {
+    expect(await chooseSwitch("I've been clean since my start")).toMatchObject([
+      { mode: 'quit', startAt: getTimestampBefore({ days: 10 }) },
+    ]);
   });
 });

@@ -38,8 +38,8 @@ describe('the grade explanation', () => {
   });
 
   it("uses the user's own numbers", () => {
-    expect(screen.getByText('9 of 10 days clean: 90')).toBeOnTheScreen();
-    expect(screen.getByText('Bonus for 3 days: +1')).toBeOnTheScreen();
+    expect(screen.getByText('9 of 10 days clean: 90%')).toBeOnTheScreen();
+    expect(screen.getByText('Bonus for 3 days: +1%')).toBeOnTheScreen();
   });
 
   it('says when the grade next rises', () => {
@@ -78,4 +78,21 @@ it('lists the milestone after Conquered', async () => {
   await press(/^Milestones/);
 
   expect(screen.getByText('6 years')).toBeOnTheScreen();
+});
+
+it('shows collapsed earlier milestones on request', async () => {
+  await renderHabitDetail({ startAt: '2022-01-09T14:00:00.000-05:00' });
+  await press(/^Milestones/);
+
+  await press('Show 7 earlier milestones');
+
+  expect(screen.getByText('1 day')).toBeOnTheScreen();
+});
+
+it('offers to edit a reset that is ahead of the clock', async () => {
+  await renderHabitDetail({}, { resets: [buildReset({ at: '2027-03-01T09:00:00.000-05:00' })] });
+
+  await press('Edit that reset');
+
+  expect(screen.getByRole('heading', { name: 'Edit reset' })).toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ it('shows the time left to the next milestone', async () => {
 it('captions the F of a habit without a tracked day', async () => {
   await renderHabit({ startAt: getTimestampBefore({ hours: 1 }) });
 
-  expect(screen.getByRole('button', { name: 'Vaping, Grade F, Grade rises after your first day' })).toBeOnTheScreen();
+  expect(screen.getByText('Your grade rises after your first day.')).toBeOnTheScreen();
 });
 
 it('sums the money of unarchived habits', async () => {

@@ -160,3 +160,26 @@ it('lists the notes again after a search without results is cleared', async () =
 
   expect(screen.getByText('Entry 0')).toBeOnTheScreen();
 });
+
+it('saves an open note that was undone in the meantime', async () => {
+  const app = await openJournal();
+  await press('Add note');
+  await enterText('Note', DRAFT);
+  await press('Save note');
+  await press(new RegExp(DRAFT));
+  await press('Undo');
+
+  await press('Save note');
+
+  expect((await app.loadStoredAppData()).journalEntries).toMatchObject([{ text: DRAFT }]);
+});
+
+it('restores a note that was deleted with a double tap', async () => {
+  const app = await openJournal([buildJournalEntry({ text: DRAFT })]);
+  await press(new RegExp(DRAFT));
+  await doublePress('Delete note');
+
+  await press('Undo');
+
+  expect((await app.loadStoredAppData()).journalEntries).toHaveLength(1);
+});

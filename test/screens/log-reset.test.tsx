@@ -256,3 +256,24 @@ describe('Undo', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });
+
+it('states a streak of hours after a reset earlier today', async () => {
+  await renderSheet({ toneOverride: 'plain' });
+
+  await pickTime('09:00');
+  await press('Log reset');
+
+  expect(screen.getByText('Reset logged. Streak 5 hours.')).toBeOnTheScreen();
+});
+
+it('does not offer Undo after its time has passed behind the lock', async () => {
+  const app = await renderSheet({}, { settings: { lockEnabled: true } });
+  await press('Log reset');
+
+  await app.setActivity('background');
+  await advanceTimers(9000);
+  await app.setActivity('active');
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});

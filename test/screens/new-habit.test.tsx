@@ -206,3 +206,21 @@ it("uses the device region's currency on a fresh install", async () => {
 
   expect(screen.getByText('NZD')).toBeOnTheScreen();
 });
+
+it('keeps a typed name when a preset is chosen', async () => {
+  const app = await renderForm();
+  await enterText('Name', 'Beer on weekdays');
+
+  await press('Drinking', 'radio');
+
+  expect(await saveAndLoadHabit(app)).toMatchObject({ name: 'Beer on weekdays', category: 'alcohol' });
+});
+
+it("replaces one preset's name with another's", async () => {
+  const app = await renderForm();
+  await press('Drinking', 'radio');
+
+  await press('Sugar', 'radio');
+
+  expect((await saveAndLoadHabit(app)).name).toBe('Sugar');
+});

@@ -92,6 +92,16 @@ describe('archived habits', () => {
     expect(await loadStoredAppData()).toMatchObject({ habits: [{ archived: false }], resets: [{ source: 'app' }] });
   });
 
+  it('leaves the habit archived when the reset sheet is closed', async () => {
+    const { loadStoredAppData } = await renderArchive();
+    await press('Restore Vaping');
+
+    await press('No, log a reset');
+    await press('Close');
+
+    expect((await loadStoredAppData()).habits[0].archived).toBe(true);
+  });
+
   it('leaves the habit archived on Cancel', async () => {
     const { loadStoredAppData } = await renderArchive();
     await press('Restore Vaping');

@@ -44,8 +44,8 @@ describe('serializeCsv', () => {
     ['Vaping', 'day_override', '2026-11-03T00:00:00.000-05:00', 'Day marked as clean'],
     ['Vaping', 'urge', '2026-12-01T15:10:00.000-05:00', 'Intensity: 4 of 5 | Passed | Used Craving SOS'],
     ['Vaping', 'journal', '2026-12-24T21:12:00.000-05:00', "'=1 month! It’s getting easier."],
-    ['Vaping', 'milestone', '2026-12-24T21:00:00.000-05:00', 'Reached 1 day'],
-    ['Vaping', 'milestone', '2026-12-24T21:00:00.000-05:00', 'Reached 2 weeks'],
+    ['Vaping', 'milestone', '2026-12-24T21:00:00.000-05:00', 'Milestone seen: 1 day'],
+    ['Vaping', 'milestone', '2026-12-24T21:00:00.000-05:00', 'Milestone seen: 2 weeks'],
   ])('writes a readable row for %s of type %s', (...expectedRow) => {
     expect(exportRows(createSampleAppData())).toContainEqual(expectedRow);
   });

@@ -32,7 +32,7 @@ export function Chip({
       className="min-h-11 max-w-full py-[3px]"
     >
       <View
-        className={`grow flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-link bg-primary/10' : 'border-outline bg-cardRaised'}`}
+        className={`min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-link bg-primary/10' : 'border-outline bg-cardRaised'}`}
       >
         {leading}
         <AppText variant="captionStrong" color={isSelected ? 'link' : 'foreground'} className="shrink">

@@ -4,10 +4,11 @@ import { Keyboard, View } from 'react-native';
 
 import { LIMITS } from '@/domain/limits';
 import { getEarlierDate, type LocalDate } from '@/domain/time/local-date';
-import { getLocalTime, getWallClock, resolveWallClock, type Timestamp, type WallClock } from '@/domain/time/timestamp';
+import { getLocalTime, getWallClock, changeWallClock, type Timestamp, type WallClock } from '@/domain/time/timestamp';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsContentVisible } from '@/hooks/use-is-content-visible';
 import { useServices } from '@/hooks/use-services';
+import { readTimestamp } from '@/services/read-timestamp';
 import type { DateTimePickerProps } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectNow, selectToday } from '@/store/selectors';
@@ -73,7 +74,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
 
   const handleChange = (value: WallClock): void => {
     // Confirming the same minute keeps the stored seconds and UTC offset.
-    if (value.date !== wallClock.date || value.time !== wallClock.time) field.onChange(resolveWallClock(value, clock));
+    if (value.date === wallClock.date && value.time === wallClock.time) return;
+    field.onChange(changeWallClock(field.value ?? readTimestamp(clock), value, clock));
   };
 
   return (

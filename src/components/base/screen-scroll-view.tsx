@@ -8,6 +8,7 @@ export function ScreenScrollView({ hasFooter, children }: { hasFooter?: boolean;
   const contentPadding = useContentPadding(hasFooter);
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...contentPadding, flexGrow: 1, gap: CONTENT_GAP }}
     >

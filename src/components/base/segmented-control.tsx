@@ -33,7 +33,7 @@ export function SegmentedControl<Value>({
   const { haptics } = useServices();
   const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('dataStrong'));
   const glyphWidth = TEXT_VARIANTS.dataStrong.fontSize * MONO_GLYPH_WIDTH * fontScale;
-  // Segments have equal widths, unless a label needs more. With large text they wrap onto further rows.
+  // Segments share the row, and a longer label gets more of it. With large text they wrap onto further rows.
 
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-control bg-cardRaised px-[3px]">
@@ -53,7 +53,7 @@ export function SegmentedControl<Value>({
             style={{ minWidth: Math.max(MIN_TARGET_SIZE, option.label.length * glyphWidth + LABEL_PADDING) }}
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] px-1.5 py-1 ${isSelected ? 'bg-primary' : 'bg-primary/0'}`}
+              className={`min-h-[38px] items-center justify-center rounded-[11px] px-1.5 py-1 ${isSelected ? 'bg-primary' : 'bg-primary/0'}`}
             >
               <AppText variant="dataStrong" color={isSelected ? 'onPrimary' : 'foregroundMuted'}>
                 {option.label}

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { colorScheme, vars } from 'nativewind';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -29,6 +30,7 @@ export function ThemeProvider({ theme, children }: { theme: Settings['theme']; c
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       <View className="flex-1" style={COLOR_VARIABLES[scheme]}>
         <View className="flex-1 overflow-hidden bg-background">{children}</View>
       </View>

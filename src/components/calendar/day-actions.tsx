@@ -7,6 +7,7 @@ import { Touchable } from '@/components/base/touchable';
 import type { ColorToken } from '@/constants/theme';
 import { getDayStatus } from '@/domain/day-status';
 import { applyAlpha } from '@/formatting/color';
+import { getCleanDayLabel } from '@/formatting/habit-text';
 import { selectNoun } from '@/formatting/number-formatter';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -52,12 +53,13 @@ function getMarkCleanState({
   date,
   records,
 }: EditedDay): Pick<DayActionProps, 'description' | 'isDisabled'> {
+  const cleanDayLabel = getCleanDayLabel(history.habit.mode);
   const resetCount = records.resets.length;
   if (resetCount > 0) return { description: `Removes this day's ${selectNoun(resetCount, 'reset')}.` };
   if (date === today) return { description: 'Today counts once it is over.', isDisabled: true };
   if (getDayStatus(history, date, today) === 'clean')
-    return { description: 'This day is already clean.', isDisabled: true };
-  return { description: 'Counts this as a clean day.' };
+    return { description: `Already ${cleanDayLabel}.`, isDisabled: true };
+  return { description: `Counts this day as ${cleanDayLabel}.` };
 }
 
 /** An action without an effect is disabled, not hidden, so that the others keep their position between days. */

@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { HabitOverview } from '@/store/habit-selectors';
 
-import { DAY_STATUS_STYLES } from './day-status-styles';
+import { getDayStatusStyle } from './day-status-styles';
 
 interface DayCellProps {
   overview: HabitOverview;
@@ -24,7 +24,7 @@ export function DayCell({ overview: { history, today }, date, text, onPress }: D
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const isFuture = date > today;
-  const { label, icon, color, className } = DAY_STATUS_STYLES[getDayStatus(history, date, today)];
+  const { label, icon, color, className } = getDayStatusStyle(getDayStatus(history, date, today), history.habit.mode);
   const accessibleName = [formatDate(date, 'long'), date === today && 'today', !isFuture && label]
     .filter(Boolean)
     .join(', ');

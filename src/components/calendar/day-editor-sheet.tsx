@@ -8,6 +8,7 @@ import { Sheet } from '@/components/overlay/sheet';
 import { getDailyLimit } from '@/domain/daily-limit';
 import { getDayAmount, getDayStatus, type DayStatus } from '@/domain/day-status';
 import { LIMITS } from '@/domain/limits';
+import type { HabitMode } from '@/domain/schemas';
 import { addDaysToDate, type LocalDate } from '@/domain/time/local-date';
 import { formatAmountOfLimit } from '@/formatting/habit-text';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -16,11 +17,11 @@ import { useAppSelector } from '@/store/hooks';
 
 import { DayActions } from './day-actions';
 import { DayRecordList } from './day-record-list';
-import { DAY_STATUS_STYLES } from './day-status-styles';
+import { getDayStatusStyle } from './day-status-styles';
 import { useDayRecords } from './use-day-records';
 
-function StatusBadge({ status }: { status: DayStatus }): ReactElement {
-  const { label, icon, color, className } = DAY_STATUS_STYLES[status];
+function StatusBadge({ status, mode }: { status: DayStatus; mode: HabitMode }): ReactElement {
+  const { label, icon, color, className } = getDayStatusStyle(status, mode);
   return (
     <View
       accessible
@@ -83,7 +84,7 @@ export function DayEditorSheet({
           isDisabled={date <= LIMITS.earliestDate}
           onPress={() => stepDate(-1)}
         />
-        <StatusBadge status={getDayStatus(history, date, today)} />
+        <StatusBadge status={getDayStatus(history, date, today)} mode={habit.mode} />
         <IconButton icon="chevron-right" label="Next day" isDisabled={date >= today} onPress={() => stepDate(1)} />
       </View>
     </Sheet>

@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/base/icon';
 import type { ColorToken } from '@/constants/theme';
 import type { DayStatus } from '@/domain/day-status';
+import type { HabitMode } from '@/domain/schemas';
 
 interface DayStatusStyle {
   label: string;
@@ -10,7 +11,7 @@ interface DayStatusStyle {
   className: string;
 }
 
-export const DAY_STATUS_STYLES: Record<DayStatus, DayStatusStyle> = {
+const DAY_STATUS_STYLES: Record<DayStatus, DayStatusStyle> = {
   clean: { label: 'Clean', icon: 'check', color: 'clean', className: 'border-solid border-clean/0 bg-clean/[0.13]' },
   relapse: {
     label: 'Relapse',
@@ -32,3 +33,9 @@ export const DAY_STATUS_STYLES: Record<DayStatus, DayStatusStyle> = {
     className: 'border-dashed border-inactiveTrack bg-card/0',
   },
 };
+
+/** A cut-back habit's `clean` day can include use, so it is labelled "Within limit". */
+export function getDayStatusStyle(status: DayStatus, mode: HabitMode): DayStatusStyle {
+  const style = DAY_STATUS_STYLES[status];
+  return status === 'clean' && mode === 'cutback' ? { ...style, label: 'Within limit' } : style;
+}

@@ -9,6 +9,7 @@ import { calculateCleanPercent, countDayStatuses, listWeeks } from '@/domain/cal
 import { getDayStatus, type DayStatus } from '@/domain/day-status';
 import { addMonthsToDate } from '@/domain/time/local-date';
 import { DAYS_PER_WEEK } from '@/domain/time/units';
+import { getCleanDayLabel } from '@/formatting/habit-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { HabitOverview } from '@/store/habit-selectors';
@@ -66,10 +67,11 @@ export function Heatmap({ overview: { history, today } }: { overview: HabitOverv
   const dates = weeks.flat().filter((date) => date <= today);
   const counts = countDayStatuses(history, dates, today);
   const cleanPercent = calculateCleanPercent(counts);
+  const cleanDayLabel = getCleanDayLabel(history.habit.mode);
   const width = weeks.length * CELL_PITCH;
   const height = DAYS_PER_WEEK * CELL_PITCH;
   const description = [
-    formatCount(counts.clean, 'clean day'),
+    `${formatCount(counts.clean, 'day')} ${cleanDayLabel}`,
     formatCount(counts.relapse, 'relapse day'),
     counts.overLimit > 0 && `${counts.overLimit} over the limit`,
   ];
@@ -79,7 +81,7 @@ export function Heatmap({ overview: { history, today } }: { overview: HabitOverv
       <SectionLabel label={`Last ${MONTH_COUNT} months`}>
         {cleanPercent !== null && (
           <AppText variant="data" color="foregroundMuted">
-            {cleanPercent}% clean
+            {cleanPercent}% {cleanDayLabel}
           </AppText>
         )}
       </SectionLabel>

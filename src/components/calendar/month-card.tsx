@@ -16,7 +16,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useOpenOverlay } from '@/hooks/use-overlays';
 import type { HabitOverview } from '@/store/habit-selectors';
 
-import { DAY_STATUS_STYLES } from './day-status-styles';
+import { getDayStatusStyle } from './day-status-styles';
 import { MonthGrid } from './month-grid';
 import { MonthPickerSheet } from './month-picker-sheet';
 import { useDayEditor } from './use-day-editor';
@@ -32,7 +32,7 @@ function Legend({ mode }: { mode: HabitMode }): ReactElement {
   return (
     <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 px-4">
       {LEGEND_STATUSES[mode].map((status) => {
-        const { label, icon, color } = DAY_STATUS_STYLES[status];
+        const { label, icon, color } = getDayStatusStyle(status, mode);
         return (
           <View key={status} className="flex-row items-center gap-1">
             <Icon name={icon} size={12} color={color} />

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/base/button';
@@ -10,6 +10,8 @@ import { LIMITS } from '@/domain/limits';
 import { addMonthsToDate, type LocalDate } from '@/domain/time/local-date';
 import { MONTHS_PER_YEAR } from '@/domain/time/units';
 import { useFormatter } from '@/hooks/use-formatter';
+
+const YEAR_CHIP_WIDTH = 72;
 
 function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
@@ -29,6 +31,7 @@ export function MonthPickerSheet({ monthStart, today, onPick, onClose }: MonthPi
     { length: getYear(today) - getYear(LIMITS.earliestDate) + 1 },
     (_, index) => getYear(today) - index,
   );
+  const chipWidth = YEAR_CHIP_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonthsToDate(`${selectedYear}-01-01`, index));
 
   return (
@@ -40,15 +43,20 @@ export function MonthPickerSheet({ monthStart, today, onPick, onClose }: MonthPi
           extraData={selectedYear}
           keyExtractor={String}
           windowSize={3}
+          // One later year stays in view, which shows that the row scrolls both ways.
+          initialScrollIndex={Math.max(0, years.indexOf(getYear(monthStart)) - 1)}
+          getItemLayout={(_, index) => ({ index, length: chipWidth, offset: index * chipWidth })}
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_MARGIN + 4 }}
+          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN + 4 }}
           renderItem={({ item: year }) => (
-            <Chip
-              role="radio"
-              label={String(year)}
-              isSelected={year === selectedYear}
-              onPress={() => setSelectedYear(year)}
-            />
+            <View className="items-start" style={{ width: chipWidth }}>
+              <Chip
+                role="radio"
+                label={String(year)}
+                isSelected={year === selectedYear}
+                onPress={() => setSelectedYear(year)}
+              />
+            </View>
           )}
         />
       </View>

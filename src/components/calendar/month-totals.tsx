@@ -7,7 +7,7 @@ import type { HabitMode } from '@/domain/schemas';
 import type { LocalDate } from '@/domain/time/local-date';
 import type { HabitOverview } from '@/store/habit-selectors';
 
-import { DAY_STATUS_STYLES } from './day-status-styles';
+import { getDayStatusStyle } from './day-status-styles';
 
 const TOTAL_STATUSES: Record<HabitMode, DayStatus[]> = {
   quit: ['clean', 'relapse', 'unknown'],
@@ -27,7 +27,7 @@ export function MonthTotals({
     today,
   );
   const statistics = TOTAL_STATUSES[habit.mode].map((status) => {
-    const { label, color } = DAY_STATUS_STYLES[status];
+    const { label, color } = getDayStatusStyle(status, habit.mode);
     return { label, color, value: String(counts[status]) };
   });
   return <StatisticRow statistics={statistics} />;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/base/app-text';
 import { StatisticRow, type Statistic } from '@/components/base/statistic-row';
 import { getGradeColor } from '@/components/habit/grade-badge';
-import { formatGrade, formatSpokenGrade } from '@/formatting/habit-text';
+import { FIRST_DAY_GRADE_CAPTION, formatGrade, formatSpokenGrade } from '@/formatting/habit-text';
 import { useDialog } from '@/hooks/use-dialog';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useServices } from '@/hooks/use-services';
@@ -14,7 +14,7 @@ import type { HabitOverview } from '@/store/habit-selectors';
 import { explainGrade, explainMoney } from './figure-explanations';
 
 function getCaption({ habit, summary }: HabitOverview): string | null {
-  if (summary.gradeInputs.trackedDayCount === 0) return 'Your grade rises after your first day.';
+  if (summary.gradeInputs.trackedDayCount === 0) return FIRST_DAY_GRADE_CAPTION;
   return summary.usage && habit.dailyCost !== null ? 'You save the part of your limit that you leave unused.' : null;
 }
 
@@ -51,7 +51,7 @@ export function HabitStatistics({ overview }: { overview: HabitOverview }): Reac
   };
   const averageAmount = summary.usage?.averageDailyAmount ?? null;
   const averageUse: Statistic = {
-    label: 'A day',
+    label: 'Daily avg',
     value: averageAmount === null ? '–' : formatter.formatNumber(averageAmount),
     accessibilityLabel: `Average use: ${averageAmount === null ? 'none yet' : `${formatter.formatNumber(averageAmount)} a day`}`,
   };

@@ -23,7 +23,7 @@ function Swatch({
   return (
     <Touchable className="h-11 flex-1 items-center justify-center" {...pressableProps}>
       <View
-        className="aspect-square w-full max-w-11 rounded-full border-2 p-[3px]"
+        className="aspect-square w-full max-h-11 max-w-11 rounded-full border-2 p-[3px]"
         style={{ borderColor: isSelected ? colors.foreground : 'transparent' }}
       >
         <View className="flex-1 items-center justify-center overflow-hidden rounded-full">{children}</View>

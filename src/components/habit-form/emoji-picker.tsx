@@ -27,7 +27,7 @@ export function EmojiPicker({ value, onPick }: { value: string; onPick: (emoji: 
             aria-label={emoji}
             aria-checked={emoji === value}
             onPress={() => onPick(emoji)}
-            className={`h-12 w-1/6 items-center justify-center rounded-control ${emoji === value ? 'bg-primary/20' : 'bg-primary/0'}`}
+            className={`h-12 w-[16.66%] items-center justify-center rounded-control ${emoji === value ? 'bg-primary/20' : 'bg-primary/0'}`}
           >
             <Emoji emoji={emoji} size={24} />
           </Touchable>

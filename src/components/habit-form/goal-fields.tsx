@@ -23,11 +23,19 @@ interface GoalFieldsProps {
   storedLimit?: number | null;
   /** With use logs, choosing Quit starts a new habit from now, so the start cannot be edited. */
   hasUseLogs?: boolean;
+  /** With resets, the start is no longer the beginning of the current streak. */
+  hasResets?: boolean;
 }
 
-export function GoalFields({ control, storedLimit = null, hasUseLogs = false }: GoalFieldsProps): ReactElement {
+export function GoalFields({
+  control,
+  storedLimit = null,
+  hasUseLogs = false,
+  hasResets = false,
+}: GoalFieldsProps): ReactElement {
   const { field: modeField } = useController({ control, name: 'mode' });
   const isQuit = modeField.value === 'quit';
+  const streakStartLabel = isQuit ? 'Clean since' : 'Cutting back since';
 
   return (
     <Card className="gap-4 p-4">
@@ -36,7 +44,7 @@ export function GoalFields({ control, storedLimit = null, hasUseLogs = false }: 
       {isQuit && hasUseLogs ? (
         <Notice text="Your clean time starts when you save. Your time cutting back is kept in the archive." />
       ) : (
-        <DateTimeField control={control} name="startAt" label={isQuit ? 'Clean since' : 'Cutting back since'} />
+        <DateTimeField control={control} name="startAt" label={hasResets ? 'First started' : streakStartLabel} />
       )}
       <CostField control={control} />
       <TextField

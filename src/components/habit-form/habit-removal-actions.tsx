@@ -67,7 +67,7 @@ export function HabitRemovalActions({ habit, isDirty, onLeave }: HabitRemovalAct
       message: "This removes the habit, its counter and all its records. It can't be undone.",
       details: formatRecordCounts(records, formatter),
       actions: [
-        ...(habit.archived ? [] : [{ label: 'Archive instead', onPress: handleArchive }]),
+        ...(habit.archived ? [] : [{ label: 'Archive instead', onPress: isDirty ? confirmArchive : handleArchive }]),
         { label: 'Delete for good', variant: 'danger', onPress: handleDelete },
       ],
     });

@@ -5,6 +5,7 @@ import { Field } from '@/components/base/field';
 import { SegmentedControl } from '@/components/base/segmented-control';
 import { TextField } from '@/components/base/text-field';
 import { AmountField } from '@/components/records/amount-field';
+import { amountFieldSchema } from '@/components/records/record-field-schemas';
 import { LIMITS } from '@/domain/limits';
 
 import type { HabitFormControl } from './habit-form-schema';
@@ -28,7 +29,7 @@ export function LimitFields({
   return (
     <>
       <AmountField control={control} name="dailyLimit" label="Daily limit" />
-      {storedLimit !== null && Number(limitText) !== storedLimit && (
+      {storedLimit !== null && amountFieldSchema.safeParse(limitText).data !== storedLimit && (
         <Field
           hint={
             correctionField.value

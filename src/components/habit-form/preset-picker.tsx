@@ -9,11 +9,19 @@ import { HABIT_PRESETS, type HabitPreset } from '@/constants/habit-presets';
 import type { HabitForm } from './use-habit-form';
 
 const PRESET_FIELDS = ['name', 'emoji', 'color', 'category', 'unitLabel'] as const;
+const TEXT_FIELDS: readonly string[] = ['name', 'unitLabel'];
 
-export function PresetPicker({ form: { control, setValue } }: { form: HabitForm }): ReactElement {
-  const name = useWatch({ control, name: 'name' });
-  const applyPreset = (preset: HabitPreset): void =>
-    PRESET_FIELDS.forEach((field) => setValue(field, preset[field], { shouldDirty: true, shouldValidate: true }));
+export function PresetPicker({ form: { control, getValues, setValue } }: { form: HabitForm }): ReactElement {
+  const [emoji, category] = useWatch({ control, name: ['emoji', 'category'] });
+
+  const applyPreset = (preset: HabitPreset): void => {
+    for (const field of PRESET_FIELDS) {
+      const value = getValues(field);
+      const isTypedText =
+        TEXT_FIELDS.includes(field) && value.trim() !== '' && HABIT_PRESETS.every((other) => other[field] !== value);
+      if (!isTypedText) setValue(field, preset[field], { shouldDirty: true, shouldValidate: true });
+    }
+  };
 
   return (
     <ScrollView
@@ -31,7 +39,7 @@ export function PresetPicker({ form: { control, setValue } }: { form: HabitForm 
           role="radio"
           label={preset.name}
           leading={<Emoji emoji={preset.emoji} size={15} />}
-          isSelected={preset.name === name}
+          isSelected={preset.emoji === emoji && preset.category === category}
           onPress={() => applyPreset(preset)}
         />
       ))}

@@ -31,17 +31,7 @@ export function useSaveHabitEdit(
     onSaved(quitHabit.id);
   };
 
-  return ({ details, isLimitCorrection }) => {
-    if (details.mode === 'quit' && history.amountByDate.size > 0) {
-      openDialog({
-        title: 'Switch to quitting?',
-        message:
-          'A new clean-time counter starts now. Your time cutting back, with all its records, moves to Archived habits in Settings.',
-        actions: [{ label: 'Start quitting', onPress: () => startQuitHabit(details) }],
-      });
-      return;
-    }
-
+  const saveDetails = ({ details, isLimitCorrection }: HabitFormOutput): void => {
     const now = readTimestamp(clock);
     const dayOverrides = selectDayOverrides(store.getState(), habit.id);
     const convertedResets = convertPassedRelapses(
@@ -63,6 +53,31 @@ export function useSaveHabitEdit(
       title: 'Move your start earlier?',
       message: formatConvertedResets(convertedResets.length),
       actions: [{ label: 'Move start', onPress: saveUpdate }],
+    });
+  };
+
+  return (output) => {
+    const isSwitchToQuit = habit.mode === 'cutback' && output.details.mode === 'quit';
+    if (!isSwitchToQuit) {
+      saveDetails(output);
+      return;
+    }
+    // Without use logs, only the user knows whether the time so far was clean time.
+    const keepCounterActions =
+      history.amountByDate.size > 0
+        ? []
+        : [
+            {
+              label: "I've been clean since my start",
+              variant: 'secondary' as const,
+              onPress: () => saveDetails(output),
+            },
+          ];
+    openDialog({
+      title: 'Switch to quitting?',
+      message:
+        'A new clean-time counter starts now. Your time cutting back, with all its records, moves to Archived habits in Settings.',
+      actions: [{ label: 'Start quitting', onPress: () => startQuitHabit(output.details) }, ...keepCounterActions],
     });
   };
 }

@@ -5,9 +5,8 @@ import { formatAmountOfLimit } from '@/formatting/habit-text';
 import type { HabitOverview } from '@/store/habit-selectors';
 
 export function formatCardSubtitle({ habit, summary, today }: HabitOverview, formatter: Formatter): string {
-  const { usage, streakStartAt, streakDayCount, gradeInputs, isConquered } = summary;
+  const { usage, streakStartAt, streakDayCount, isConquered } = summary;
   if (usage) return `Cutting back · ${formatAmountOfLimit(usage.todayAmount, usage.todayLimit, habit.unitLabel)} today`;
-  if (gradeInputs.trackedDayCount === 0) return 'Grade rises after your first day';
 
   const duration = getStreakCalendarDuration(streakStartAt, streakDayCount);
   if (duration.yearCount > 0) {

@@ -9,7 +9,7 @@ import { EmojiTile } from '@/components/habit/emoji-tile';
 import { GradeBadge } from '@/components/habit/grade-badge';
 import { LogOneButton } from '@/components/habit/log-one-button';
 import { applyAlpha } from '@/formatting/color';
-import { formatSpokenGrade } from '@/formatting/habit-text';
+import { FIRST_DAY_GRADE_CAPTION, formatSpokenGrade } from '@/formatting/habit-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHabitColor } from '@/hooks/use-habit-color';
 import { useTheme } from '@/hooks/use-theme';
@@ -81,6 +81,11 @@ function HabitCardContent({ overview }: { overview: HabitOverview }): ReactEleme
         </View>
       </View>
       <HabitCardProgress overview={overview} color={color} />
+      {summary.gradeInputs.trackedDayCount === 0 && (
+        <AppText variant="caption" color="foregroundMuted">
+          {FIRST_DAY_GRADE_CAPTION}
+        </AppText>
+      )}
     </Pressable>
   );
 }

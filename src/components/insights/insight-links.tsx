@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/base/list-group';
 import { ListRow } from '@/components/base/list-row';
 import { HealthTimelineLink } from '@/components/health/health-timeline-link';
+import { countTriggers } from '@/domain/trigger-statistics';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useAppNavigation } from '@/navigation/use-app-navigation';
 import type { HabitOverview } from '@/store/habit-selectors';
@@ -11,11 +12,14 @@ import { selectUrgePassRate } from '@/store/insight-selectors';
 import { selectJournalEntries } from '@/store/record-selectors';
 
 export function InsightLinks({ overview }: { overview: HabitOverview }): ReactElement {
-  const { habit, summary } = overview;
+  const { habit, history, summary } = overview;
   const navigation = useAppNavigation();
   const { formatCount, formatDayCount, formatMilestone } = useFormatter();
   const { percent } = useAppSelector((state) => selectUrgePassRate(state, habit.id));
   const entryCount = useAppSelector((state) => selectJournalEntries(state, habit.id).length);
+  const [topTrigger] = countTriggers(history.resets);
+  const firstDayText = history.resets.length === 0 ? 'just started' : formatCount(history.resets.length, 'reset');
+  const noUrgesText = topTrigger ? `top: ${topTrigger.label}` : 'no urges yet';
   const params = { habitId: habit.id };
 
   return (
@@ -23,13 +27,13 @@ export function InsightLinks({ overview }: { overview: HabitOverview }): ReactEl
       <ListRow
         icon="trending-up"
         title="Streak chart"
-        value={summary.bestStreakDayCount === 0 ? 'just started' : `best ${formatDayCount(summary.bestStreakDayCount)}`}
+        value={summary.bestStreakDayCount === 0 ? firstDayText : `best ${formatDayCount(summary.bestStreakDayCount)}`}
         onPress={() => navigation.navigate('StreakChart', params)}
       />
       <ListRow
         icon="zap"
         title="Triggers"
-        value={percent === null ? 'no urges yet' : `${percent}% of urges passed`}
+        value={percent === null ? noUrgesText : `${percent}% of urges passed`}
         onPress={() => navigation.navigate('Triggers', params)}
       />
       <ListRow

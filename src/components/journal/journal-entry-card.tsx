@@ -31,7 +31,9 @@ export function JournalEntryCard({ entry, history }: { entry: JournalEntry; hist
           </AppText>
           {streakDurationMs !== null && (
             <AppText variant="data" color="link">
-              Day {formatNumber(countWholeDays(streakDurationMs))}
+              {countWholeDays(streakDurationMs) === 0
+                ? 'First day'
+                : `Day ${formatNumber(countWholeDays(streakDurationMs))}`}
             </AppText>
           )}
         </View>

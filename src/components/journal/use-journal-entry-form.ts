@@ -34,7 +34,9 @@ export function useJournalEntryForm(
   const { clock, createId } = useServices();
   const dispatchUndoable = useUndoableDispatch();
   const deleteRecord = useDeleteRecord();
-  const [entry] = useState(() => selectJournalEntries(store.getState(), habitId).find(({ id }) => id === entryId));
+  const findStoredEntry = (): JournalEntry | undefined =>
+    selectJournalEntries(store.getState(), habitId).find(({ id }) => id === entryId);
+  const [entry] = useState(findStoredEntry);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: entry?.text ?? '' },
@@ -47,7 +49,8 @@ export function useJournalEntryForm(
   };
   const saveEntry = useSubmitOnce(handleSubmit, ({ text }) => {
     const savedEntry = { id: entry?.id ?? createId(), habitId, at: entry?.at ?? readTimestamp(clock), text };
-    if (text !== entry?.text) {
+    // An Undo may have changed or removed the entry since the form opened.
+    if (text !== findStoredEntry()?.text) {
       dispatchUndoable(saveJournalEntry({ entry: savedEntry }), { title: entry ? 'Note updated' : 'Note saved' });
     }
     closeForm();

@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { useDataActions } from '@/components/backup/use-data-actions';
 import { ListGroup } from '@/components/base/list-group';
 import { ListRow } from '@/components/base/list-row';
-import { useAppNavigation } from '@/navigation/use-app-navigation';
 
-export function BackupReminder({ onLeave }: { onLeave: () => void }): ReactElement {
-  const navigation = useAppNavigation();
-  const openSettings = (): void => {
-    onLeave();
-    navigation.navigate('Tabs', { screen: 'Settings' }, { pop: true });
-  };
+export function BackupReminder(): ReactElement {
+  const { runningActionName, startAction } = useDataActions();
   return (
     <ListGroup>
       <ListRow
         icon="upload"
-        title="Keep a backup"
-        description="Your history lives only on this phone."
-        onPress={openSettings}
+        title="Export a backup"
+        description="Your history lives only on this phone. The file isn't encrypted."
+        isBusy={runningActionName !== null}
+        onPress={() => startAction('exportBackup')}
       />
     </ListGroup>
   );

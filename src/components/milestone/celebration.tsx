@@ -24,10 +24,14 @@ import { useAppSelector } from '@/store/hooks';
 import { BackupReminder } from './backup-reminder';
 import { Confetti } from './confetti';
 
-const BACKUP_REMINDER_MILESTONE_KEY = '1w';
+interface CelebrationProps {
+  overview: HabitOverview;
+  hasBackupReminder: boolean;
+  onClose: () => void;
+}
 
 /** `overview` must have a reached milestone. The highest one is celebrated. */
-export function Celebration({ overview, onClose }: { overview: HabitOverview; onClose: () => void }): ReactElement {
+export function Celebration({ overview, hasBackupReminder, onClose }: CelebrationProps): ReactElement {
   const { habit, summary } = overview;
   const milestone = summary.reachedMilestones.reduce((_, laterMilestone) => laterMilestone);
   const navigation = useAppNavigation();
@@ -72,7 +76,7 @@ export function Celebration({ overview, onClose }: { overview: HabitOverview; on
               </AppText>
             </View>
           </View>
-          {milestone.key === BACKUP_REMINDER_MILESTONE_KEY && <BackupReminder onLeave={onClose} />}
+          {hasBackupReminder && <BackupReminder />}
         </ScreenScrollView>
         <ScreenFooter>
           <Button label="Share" icon="share" onPress={handleShare} />

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/base/app-text';
+import { Button } from '@/components/base/button';
 import { NotchedBar } from '@/components/base/notched-bar';
 import { TimelineItem, type TimelineState } from '@/components/base/timeline-item';
 import { useMilestoneProgress } from '@/components/habit/use-milestone-progress';
@@ -10,6 +11,9 @@ import { CONQUERED_MILESTONE_KEY, getMilestoneTimestamp, listMilestones } from '
 import { getLocalDate } from '@/domain/time/timestamp';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
+
+/** Earlier milestones are collapsed, so that the next one is on the first screenful. */
+const MAX_VISIBLE_REACHED_COUNT = 5;
 
 function NextMilestoneProgress({ summary }: { summary: HabitSummary }): ReactElement {
   const { colors } = useTheme();
@@ -31,13 +35,24 @@ function getTimelineState(index: number, reachedCount: number): TimelineState {
 
 /** The current streak's milestones, each with the date on which it was or will be reached. */
 export function MilestoneList({ summary }: { summary: HabitSummary }): ReactElement {
-  const { formatMilestone, formatRelativeDate } = useFormatter();
+  const { formatCount, formatMilestone, formatRelativeDate } = useFormatter();
   const { streakStartAt, reachedMilestones } = summary;
   const milestones = listMilestones(streakStartAt, reachedMilestones.length);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hiddenCount = isExpanded ? 0 : Math.max(0, reachedMilestones.length - MAX_VISIBLE_REACHED_COUNT);
 
   return (
     <View>
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${formatCount(hiddenCount, 'earlier milestone')}`}
+          icon="chevron-up"
+          variant="link"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {milestones.map((milestone, index) => {
+        if (index < hiddenCount) return null;
         const state = getTimelineState(index, reachedMilestones.length);
         return (
           <TimelineItem key={milestone.key} state={state} isLast={index === milestones.length - 1}>

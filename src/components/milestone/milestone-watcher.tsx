@@ -6,12 +6,16 @@ import { useServices } from '@/hooks/use-services';
 import { markMilestonesSeen } from '@/store/data-slice';
 import { selectOverviewToCelebrate, type HabitOverview } from '@/store/habit-selectors';
 import { useAppSelector, useAppStore } from '@/store/hooks';
+import { selectMilestonesSeen } from '@/store/record-selectors';
 import { selectHasActiveTask, selectNow } from '@/store/selectors';
 
 import { Celebration } from './celebration';
 
 /** Lets a screen transition finish, and the next screen register as a task, before an overlay covers it. */
 const CELEBRATION_DELAY_MS = 400;
+
+/** The celebration that first covers this milestone, also a higher one after a backdated start, suggests a backup. */
+const BACKUP_REMINDER_MILESTONE_KEY = '1w';
 
 /** Opens the celebration of an unseen milestone, one habit at a time, when nothing else is in progress. */
 export function MilestoneWatcher(): null {
@@ -25,9 +29,18 @@ export function MilestoneWatcher(): null {
   const isIdle = isContentVisible && !hasOpenOverlay && !hasActiveTask;
 
   const openCelebration = useEffectEvent((celebratedOverview: HabitOverview) => {
-    store.dispatch(markMilestonesSeen({ habitId: celebratedOverview.habit.id, now: selectNow(store.getState()) }));
+    const habitId = celebratedOverview.habit.id;
+    const hasSeenReminder = (): boolean =>
+      selectMilestonesSeen(store.getState(), habitId).some(
+        ({ milestoneKey }) => milestoneKey === BACKUP_REMINDER_MILESTONE_KEY,
+      );
+    const hadSeenReminder = hasSeenReminder();
+    store.dispatch(markMilestonesSeen({ habitId, now: selectNow(store.getState()) }));
+    const hasBackupReminder = !hadSeenReminder && hasSeenReminder();
     haptics.play('success');
-    openOverlay('celebration', (close) => <Celebration overview={celebratedOverview} onClose={close} />);
+    openOverlay('celebration', (close) => (
+      <Celebration overview={celebratedOverview} hasBackupReminder={hasBackupReminder} onClose={close} />
+    ));
   });
 
   useEffect(() => {

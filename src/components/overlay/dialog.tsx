@@ -7,6 +7,7 @@ import { Button, type ButtonVariant } from '@/components/base/button';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useSingleCall } from '@/hooks/use-single-call';
 
 import { Backdrop } from './backdrop';
 
@@ -34,6 +35,7 @@ export function Dialog({
   onClose,
 }: DialogContent & { onClose: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
+  const runOnce = useSingleCall();
   useAndroidBack(onClose);
   useAnnouncement(title);
 
@@ -69,10 +71,12 @@ export function Dialog({
                 key={label}
                 label={label}
                 variant={variant}
-                onPress={() => {
-                  onClose();
-                  onPress();
-                }}
+                onPress={() =>
+                  runOnce(() => {
+                    onClose();
+                    onPress();
+                  })
+                }
               />
             ))}
             <Button label={dismissLabel} variant="secondary" onPress={onClose} />

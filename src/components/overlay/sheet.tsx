@@ -11,10 +11,16 @@ import { useActiveTask } from '@/hooks/use-active-task';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDiscardDialog } from '@/hooks/use-dialog';
+import { useAppSelector } from '@/store/hooks';
+import { selectToast } from '@/store/selectors';
 
 import { Backdrop } from './backdrop';
+import { useRevealFocusedInput } from './use-reveal-focused-input';
 
 const SPRING_CONFIG = { damping: 34, stiffness: 340, mass: 1, overshootClamping: true };
+
+/** A toast moves to the top of the screen while a sheet is open, and must not cover its title. */
+const TOAST_CLEARANCE = 88;
 
 // The library's own background and handle add two unlabelled "adjustable" elements for screen readers.
 function SheetBackground(): ReactElement {
@@ -43,12 +49,14 @@ export function Sheet({ title, description, isDirty = false, onClose, children }
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardDialog();
   const requestClose = (): void => (isDirty ? confirmDiscard(onClose) : onClose());
+  const { scrollViewRef, contentRef } = useRevealFocusedInput();
+  const hasToast = useAppSelector((state) => selectToast(state) !== null);
   useActiveTask();
   useAndroidBack(requestClose);
   useAnnouncement(title);
 
   return (
-    <>
+    <View role="dialog" aria-label={title} onAccessibilityEscape={requestClose} className="flex-1">
       <Backdrop onPress={requestClose} />
       <BottomSheet
         accessible={false}
@@ -57,16 +65,15 @@ export function Sheet({ title, description, isDirty = false, onClose, children }
         animationConfigs={SPRING_CONFIG}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        topInset={insets.top + CONTENT_GAP}
+        topInset={insets.top + (hasToast ? TOAST_CLEARANCE : CONTENT_GAP)}
         enablePanDownToClose={!isDirty}
         keyboardBlurBehavior="restore"
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
           <View
-            role="dialog"
-            aria-label={title}
-            onAccessibilityEscape={requestClose}
+            ref={contentRef}
+            collapsable={false}
             className="gap-4 px-5"
             style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
           >
@@ -87,6 +94,6 @@ export function Sheet({ title, description, isDirty = false, onClose, children }
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </>
+    </View>
   );
 }

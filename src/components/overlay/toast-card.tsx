@@ -7,11 +7,16 @@ import { Icon } from '@/components/base/icon';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { undoLatestAction } from '@/store/data-slice';
 import { useAppDispatch } from '@/store/hooks';
-import type { ToastContent } from '@/store/ui-slice';
+import { showToast, type ToastContent } from '@/store/ui-slice';
 
 export function ToastCard({ title, message, kind }: ToastContent): ReactElement {
   const dispatch = useAppDispatch();
   useAnnouncement([title, message, kind === 'undo' && 'Undo is available'].filter(Boolean).join('. '));
+
+  const handleUndo = (): void => {
+    dispatch(undoLatestAction());
+    dispatch(showToast({ kind: 'success', title: 'Undone' }));
+  };
 
   return (
     <View className="w-full px-4">
@@ -28,9 +33,7 @@ export function ToastCard({ title, message, kind }: ToastContent): ReactElement 
             </AppText>
           )}
         </View>
-        {kind === 'undo' && (
-          <Button label="Undo" variant="outlined" isCompact onPress={() => dispatch(undoLatestAction())} />
-        )}
+        {kind === 'undo' && <Button label="Undo" variant="outlined" isCompact onPress={handleUndo} />}
       </View>
     </View>
   );

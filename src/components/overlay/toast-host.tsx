@@ -2,52 +2,50 @@ import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useIsContentVisible } from '@/hooks/use-is-content-visible';
 import { useHasOpenOverlay } from '@/hooks/use-overlays';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectToast } from '@/store/selectors';
-import { dismissToast, type ToastContent } from '@/store/ui-slice';
+import { selectHasToastAppeared, selectToast } from '@/store/selectors';
+import { dismissToast, markToastAppeared, type ToastContent } from '@/store/ui-slice';
 
 import { ToastCard } from './toast-card';
 
 const DURATION_MS: Record<ToastContent['kind'], number> = { undo: 8000, error: 8000, success: 4000 };
-
-/** Clears the tab bar and a pinned footer button. */
-const BOTTOM_OFFSET = 76;
-const TOP_OFFSET = 8;
+const MARGIN = 8;
 
 const TOAST_CONFIG: ToastConfig = {
   card: ({ isVisible, props }: ToastConfigParams<ToastContent>) => (isVisible ? <ToastCard {...props} /> : null),
 };
 
-/** Shows the store's toast. It waits while the content is hidden, and moves to the top while a sheet is open. */
-export function ToastHost(): ReactElement {
+/**
+ * Shows the store's toast above the tab bar or a footer, or at the top while an overlay is open. A toast waits while
+ * the content is hidden, but once it has appeared its timer keeps running.
+ */
+export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const isContentVisible = useIsContentVisible();
-  const toast = useAppSelector((state) => (isContentVisible ? selectToast(state) : null));
+  const toast = useAppSelector(selectToast);
+  const hasAppeared = useAppSelector(selectHasToastAppeared);
+  const visibleToast = useIsContentVisible() ? toast : null;
   const position = useHasOpenOverlay() ? 'top' : 'bottom';
+  const topOffset = insets.top + MARGIN;
+  const bottomOffset = Math.max(insets.bottom + TAB_BAR_HEIGHT, footerHeight) + MARGIN;
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || !hasAppeared) return;
     const timer = setTimeout(() => dispatch(dismissToast()), DURATION_MS[toast.kind]);
     return () => clearTimeout(timer);
-  }, [toast, dispatch]);
+  }, [toast, hasAppeared, dispatch]);
 
   useEffect(() => {
-    if (!toast) {
+    if (!visibleToast) {
       Toast.hide();
       return;
     }
-    Toast.show({
-      type: 'card',
-      props: toast,
-      position,
-      autoHide: false,
-      topOffset: insets.top + TOP_OFFSET,
-      bottomOffset: insets.bottom + BOTTOM_OFFSET,
-    });
-  }, [toast, position, insets.top, insets.bottom]);
+    Toast.show({ type: 'card', props: visibleToast, position, autoHide: false, topOffset, bottomOffset });
+    dispatch(markToastAppeared());
+  }, [visibleToast, position, topOffset, bottomOffset, dispatch]);
 
   return <Toast config={TOAST_CONFIG} />;
 }

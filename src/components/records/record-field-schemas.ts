@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { habitSchema, resetSchema, useLogSchema } from '@/domain/schemas';
+import { normalizeDigits } from '@/domain/text';
 import { getEpochMs, isBefore, type Timestamp } from '@/domain/time/timestamp';
 import { MS_PER_MINUTE } from '@/domain/time/units';
 
@@ -47,5 +48,7 @@ export const noteFieldSchema = z
 
 export const amountFieldSchema = z
   .string()
-  .transform((text) => (/^\d+$/.test(text.trim()) ? Number(text) : NaN))
+  .trim()
+  .transform(normalizeDigits)
+  .transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN))
   .pipe(useLogSchema.shape.amount);

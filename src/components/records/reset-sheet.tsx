@@ -28,10 +28,12 @@ export interface ResetSheetProps {
   reset?: Reset;
   /** The initial time of a relapse added from the calendar. */
   calendarAt?: Timestamp;
+  /** Runs when valid input is submitted, before the reset is logged. */
+  onBeforeSave?: () => void;
   onClose: () => void;
 }
 
-export function ResetSheet({ habit, reset, calendarAt, onClose }: ResetSheetProps): ReactElement {
+export function ResetSheet({ habit, reset, calendarAt, onBeforeSave, onClose }: ResetSheetProps): ReactElement {
   const { clock, createId } = useServices();
   const { formatTimestamp } = useFormatter();
   const dispatchUndoable = useUndoableDispatch();
@@ -59,6 +61,7 @@ export function ResetSheet({ habit, reset, calendarAt, onClose }: ResetSheetProp
   });
 
   const saveReset = useSubmitOnce(handleSubmit, (values) => {
+    onBeforeSave?.();
     const source = reset?.source ?? (calendarAt ? 'calendar' : 'app');
     dispatchUndoable(
       logResets({
@@ -73,7 +76,7 @@ export function ResetSheet({ habit, reset, calendarAt, onClose }: ResetSheetProp
   return (
     <Sheet
       title={reset ? 'Edit reset' : 'Log a reset'}
-      description={reset ? undefined : 'The counter restarts. Your history and the days you have earned stay yours.'}
+      description={reset ? undefined : 'The counter runs from your latest reset. The days you have earned stay yours.'}
       isDirty={formState.isDirty || Boolean(triggerEditor.customText)}
       onClose={onClose}
     >

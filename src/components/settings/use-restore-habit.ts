@@ -28,10 +28,7 @@ export function useRestoreHabit(): (habitId: string) => void {
       store.dispatch(showToast({ kind: 'success', title: `${habit.name} is back on Home` }));
       haptics.play('success');
     };
-    const logReset = (): void => {
-      restoreHabit();
-      openResetSheet({ habit });
-    };
+    const logReset = (): void => openResetSheet({ habit, onBeforeSave: restoreHabit });
 
     const streakText = `${formatCount(summary.streakDayCount, 'day')} ${getStreakLabel(habit.mode)}`;
     openDialog({

@@ -9,6 +9,7 @@ import { ConqueredBadge } from '@/components/habit/conquered-badge';
 import { DialFigure } from '@/components/habit/dial-figure';
 import { GradeBadge } from '@/components/habit/grade-badge';
 import { THEME_COLORS } from '@/constants/theme';
+import { getStreakCalendarDuration } from '@/domain/streaks';
 import { countCodePoints } from '@/domain/text';
 import { applyAlpha } from '@/formatting/color';
 import { formatSpokenGrade, getStreakLabel } from '@/formatting/habit-text';
@@ -30,7 +31,9 @@ function ShareCardContent({ overview }: { overview: HabitOverview }): ReactEleme
   const { habit, summary } = overview;
   const color = useHabitColor(overview);
   const { count, noun } = getLargestUnit(useElapsedMs(summary.streakStartAt));
-  const value = useFormatter().formatNumber(count);
+  const { formatNumber, formatCalendarDuration } = useFormatter();
+  const duration = getStreakCalendarDuration(summary.streakStartAt, summary.streakDayCount);
+  const value = formatNumber(count);
   const label = `${noun} ${getStreakLabel(habit.mode)}`;
   const { dialSize, nameVariant } =
     countCodePoints(habit.name) > MAX_SHORT_NAME_LENGTH ? LONG_NAME_LAYOUT : SHORT_NAME_LAYOUT;
@@ -53,7 +56,9 @@ function ShareCardContent({ overview }: { overview: HabitOverview }): ReactEleme
       <Dial size={dialSize} progress={1} color={color} shouldSweep={false}>
         <Emoji emoji={habit.emoji} size={dialSize * 0.14} />
         <DialFigure dialSize={dialSize} value={value} label={label} />
-        <View className="h-4" />
+        <AppText variant="data" className="mt-1 min-h-[18px]">
+          {duration.yearCount > 0 && formatCalendarDuration({ ...duration, dayCount: 0 })}
+        </AppText>
       </Dial>
       <AppText variant={nameVariant} className="self-stretch text-center">
         {habit.name}
@@ -61,6 +66,11 @@ function ShareCardContent({ overview }: { overview: HabitOverview }): ReactEleme
       <View className="flex-row items-center gap-2.5">
         <GradeBadge summary={summary} />
         {summary.isConquered && <ConqueredBadge />}
+        {summary.gradeInputs.trackedDayCount === 0 && (
+          <AppText variant="caption" color="foregroundMuted">
+            Rises after the first day
+          </AppText>
+        )}
       </View>
     </View>
   );

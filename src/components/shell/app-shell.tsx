@@ -6,8 +6,7 @@ import { LockGate } from '@/components/lock/lock-gate';
 import { ReturnHomeOnLock } from '@/components/lock/return-home-on-lock';
 import { useLockSync } from '@/components/lock/use-lock-sync';
 import { MilestoneWatcher } from '@/components/milestone/milestone-watcher';
-import { OverlayProvider } from '@/components/overlay/overlay-provider';
-import { ToastHost } from '@/components/overlay/toast-host';
+import { OverlayAndToastProvider } from '@/components/overlay/overlay-and-toast-provider';
 import { DeepLinkHandler } from '@/navigation/deep-link-handler';
 import { NavigationRoot } from '@/navigation/navigation-root';
 import { RootNavigator } from '@/navigation/root-navigator';
@@ -33,12 +32,12 @@ export function AppShell(): ReactElement {
         <NavigationRoot>
           <LockGate>
             <SaveFailureBanner>
-              <OverlayProvider topLayer={<ToastHost />}>
+              <OverlayAndToastProvider>
                 <RootNavigator />
                 <ReturnHomeOnLock />
                 <DeepLinkHandler />
                 <MilestoneWatcher />
-              </OverlayProvider>
+              </OverlayAndToastProvider>
             </SaveFailureBanner>
           </LockGate>
         </NavigationRoot>

@@ -30,3 +30,13 @@ it('appends nothing when a quit habit gets its first limit', () => {
     applyHabitDetails(buildHabit(), details, { today: '2027-01-10', isLimitCorrection: false }).previousLimits,
   ).toEqual([]);
 });
+
+it('ends an entry from before the clock was set back, so that the new limit applies today', () => {
+  const habitWithFutureEntry = {
+    ...habit,
+    dailyLimit: 4,
+    previousLimits: [{ untilDate: '2028-01-09', dailyLimit: 5 }],
+  };
+
+  expect(changeLimit(habitWithFutureEntry, 2).previousLimits).toEqual([{ untilDate: '2027-01-09', dailyLimit: 5 }]);
+});

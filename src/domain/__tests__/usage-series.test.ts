@@ -1,4 +1,4 @@
-import { buildUseLog, getTimestampBefore } from '../../../test/fixtures/builders';
+import { buildDayOverride, buildUseLog, getTimestampBefore } from '../../../test/fixtures/builders';
 import { buildHistory } from '../../../test/fixtures/history-builder';
 import type { Habit } from '../schemas';
 import { buildUsageSeries } from '../usage-series';
@@ -77,4 +77,13 @@ it('averages a short oldest bucket over its own dates', () => {
 
 it.each([59, 60, 420, 421, 3652, 12_345])('has at most 60 buckets for %i days', (dayCount) => {
   expect(buildUsageSeries(buildCutbackHistory(dayCount, []), 'all', TODAY).buckets.length).toBeLessThanOrEqual(60);
+});
+
+it('does not count a date that was marked clean as over the limit', () => {
+  const history = buildHistory(
+    { mode: 'cutback' },
+    { useLogs: [buildUseLog({ amount: 9 })], dayOverrides: [buildDayOverride()] },
+  );
+
+  expect(buildUsageSeries(history, '30d', TODAY).overLimitDayCount).toBe(0);
 });

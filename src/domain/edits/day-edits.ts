@@ -40,14 +40,16 @@ function writeDayOverride(appData: AppData, override: DayOverride): AppData {
 export function markDayClean(appData: AppData, edit: DayEdit): AppData {
   const { habitId, date } = edit;
   const today = getLocalDate(edit.now);
+  const isClean = (data: AppData): boolean => getDayStatus(extractHabitHistory(data, habitId), date, today) === 'clean';
   const after = removeResetsAndOverride(appData, edit);
-  const shouldOverride = date < today && getDayStatus(extractHabitHistory(after, habitId), date, today) !== 'clean';
-  return shouldOverride ? writeDayOverride(after, { habitId, date, status: 'clean' }) : after;
+  if (after.resets === appData.resets && isClean(appData)) return appData;
+  return date < today && !isClean(after) ? writeDayOverride(after, { habitId, date, status: 'clean' }) : after;
 }
 
 /** For a date before the start date, where a reset cannot exist. The streak is unchanged. */
-export function markRelapseBeforeStart(appData: AppData, { habitId, date }: DayEdit): AppData {
-  return writeDayOverride(appData, { habitId, date, status: 'relapse' });
+export function markRelapseBeforeStart(appData: AppData, { habitId, date, now }: DayEdit): AppData {
+  const isRelapse = getDayStatus(extractHabitHistory(appData, habitId), date, getLocalDate(now)) === 'relapse';
+  return isRelapse ? appData : writeDayOverride(appData, { habitId, date, status: 'relapse' });
 }
 
 /** Deletes the date's override, resets and use logs. Urges stay. */

@@ -5,7 +5,7 @@ import { reconcileMilestones } from './milestone-edits';
 import { logResets } from './record-edits';
 import type { Timestamp } from '../time/timestamp';
 
-export interface HabitUpdate {
+interface HabitUpdate {
   habit: Habit;
   /** The result of `convertPassedRelapses` when the start moves earlier. */
   convertedResets: readonly Reset[];

@@ -7,7 +7,7 @@ import {
 } from './local-date';
 import { MONTHS_PER_YEAR, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from './units';
 
-export interface ClockDuration {
+interface ClockDuration {
   dayCount: number;
   hourCount: number;
   minuteCount: number;

@@ -84,6 +84,13 @@ export function resolveWallClock(wallClock: WallClock, timeZone: TimeZone): Time
   return createTimestamp(utcMs - offset * MS_PER_MINUTE, offset);
 }
 
+/** Gives `timestamp` new wall-clock fields. One that was entered in another time zone keeps its own UTC offset. */
+export function changeWallClock(timestamp: Timestamp, wallClock: WallClock, timeZone: TimeZone): Timestamp {
+  const storedOffsetMinutes = parseUtcOffsetMinutes(timestamp);
+  const isFromTimeZone = storedOffsetMinutes === timeZone.getUtcOffsetMinutes(getEpochMs(timestamp));
+  return resolveWallClock(wallClock, isFromTimeZone ? timeZone : { getUtcOffsetMinutes: () => storedOffsetMinutes });
+}
+
 export function isBefore(first: Timestamp, second: Timestamp): boolean {
   return getEpochMs(first) < getEpochMs(second);
 }

@@ -9,6 +9,8 @@ it.each([
   ['1.15', 1.15],
   [',5', 0.5],
   ['5.', 5],
+  ['٤٫٥', 4.5],
+  ['۱۲', 12],
   ['100000', 100_000],
 ])('parses "%s" as %s', (text, expectedCost) => {
   expect(costFieldSchema.parse(text)).toBe(expectedCost);
@@ -19,5 +21,7 @@ it.each(['1,000', '1.000', '1,000.50', '1 000', '4.555'])('asks to rewrite "%s" 
 });
 
 it.each(['-5', '$5', '1e3', 'five'])('asks for just a number instead of "%s"', (text) => {
-  expect(costFieldSchema.safeParse(text).error.issues[0].message).toBe('Enter just the number, like 4.50.');
+  expect(costFieldSchema.safeParse(text).error.issues[0].message).toBe(
+    'Enter just the number, without a sign or symbol.',
+  );
 });
