@@ -76,6 +76,8 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: 'error',
+      // Reports a component or hook that React Compiler cannot memoize.
+      'react-hooks/todo': 'error',
       'import/order': [
         'error',
         {

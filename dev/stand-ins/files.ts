@@ -1,6 +1,5 @@
-import { toPng } from 'html-to-image';
-
 import type { FileExporter, FileImporter, ImageSharer, PickedFile } from '@/services/services';
+import { toPng } from 'html-to-image';
 
 function downloadUrl(url: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click();

@@ -1,15 +1,22 @@
-import { createContext, use, useEffect, useId } from 'react';
+import { createContext, use, useEffect, useId, type Dispatch, type SetStateAction } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-/** `height` is null when the footer unmounts. */
-export type ReportFooterHeight = (footerId: string, height: number | null) => void;
+export interface Footer {
+  id: string;
+  height: number;
+}
 
-export const ReportFooterHeightContext = createContext<ReportFooterHeight | null>(null);
+export const SetFootersContext = createContext<Dispatch<SetStateAction<Footer[]>> | null>(null);
+
+function removeFooter(footers: Footer[], footerId: string): Footer[] {
+  return footers.filter(({ id }) => id !== footerId);
+}
 
 /** Returns the `onLayout` handler of a pinned footer. Toasts stay above the height that it reports. */
 export function useFooterLayout(): (event: LayoutChangeEvent) => void {
-  const footerId = useId();
-  const reportHeight = use(ReportFooterHeightContext);
-  useEffect(() => () => reportHeight?.(footerId, null), [reportHeight, footerId]);
-  return ({ nativeEvent }) => reportHeight?.(footerId, nativeEvent.layout.height);
+  const id = useId();
+  const setFooters = use(SetFootersContext);
+  useEffect(() => () => setFooters?.((footers) => removeFooter(footers, id)), [setFooters, id]);
+  return ({ nativeEvent: { layout } }) =>
+    setFooters?.((footers) => [...removeFooter(footers, id), { id, height: layout.height }]);
 }

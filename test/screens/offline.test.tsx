@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettings, stubPickedFile } from '../fakes/fake-picked-file';
+import { stubPickedFile } from '../fakes/fake-picked-file';
+import { openSettings } from '../setup/open-settings';
 import { renderApp } from '../setup/render-app';
 import { advanceTimers, enterText, pickDate, press } from '../setup/user-actions';
 

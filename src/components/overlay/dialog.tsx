@@ -31,7 +31,7 @@ export function Dialog({
   message,
   details = [],
   actions = [],
-  dismissLabel = actions.length > 0 ? 'Cancel' : 'OK',
+  dismissLabel,
   onClose,
 }: DialogContent & { onClose: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -79,7 +79,11 @@ export function Dialog({
                 }
               />
             ))}
-            <Button label={dismissLabel} variant="secondary" onPress={onClose} />
+            <Button
+              label={dismissLabel ?? (actions.length > 0 ? 'Cancel' : 'OK')}
+              variant="secondary"
+              onPress={onClose}
+            />
           </View>
         </ScrollView>
       </View>

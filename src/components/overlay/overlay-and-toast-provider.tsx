@@ -1,23 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { ReportFooterHeightContext, type ReportFooterHeight } from '@/hooks/use-footer-layout';
+import { SetFootersContext, type Footer } from '@/hooks/use-footer-layout';
 
 import { OverlayProvider } from './overlay-provider';
 import { ToastHost } from './toast-host';
 
 /** Provides overlays, with the toast above them. It tracks pinned footers, so that Undo never covers their buttons. */
 export function OverlayAndToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [footerHeights, setFooterHeights] = useState<Record<string, number>>({});
-  const reportFooterHeight: ReportFooterHeight = (footerId, height) =>
-    setFooterHeights(({ [footerId]: _, ...otherHeights }) =>
-      height === null ? otherHeights : { ...otherHeights, [footerId]: height },
-    );
-
+  const [footers, setFooters] = useState<Footer[]>([]);
+  const footerHeight = Math.max(0, ...footers.map(({ height }) => height));
   return (
-    <ReportFooterHeightContext value={reportFooterHeight}>
-      <OverlayProvider topLayer={<ToastHost footerHeight={Math.max(0, ...Object.values(footerHeights))} />}>
-        {children}
-      </OverlayProvider>
-    </ReportFooterHeightContext>
+    <SetFootersContext value={setFooters}>
+      <OverlayProvider topLayer={<ToastHost footerHeight={footerHeight} />}>{children}</OverlayProvider>
+    </SetFootersContext>
   );
 }
