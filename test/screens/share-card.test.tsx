@@ -24,8 +24,16 @@ function listCardTexts() {
 it.each([
   ['a quit habit', { dailyCost: 5, reason: 'Private' }, ['💨', '10', 'days clean', 'Vaping', 'A+']],
   ['a cut-back habit', { mode: 'cutback' as const }, ['💨', '10', 'days cutting back', 'Vaping', 'A+']],
-  ['a first day', { startAt: getTimestampBefore({ hours: 1 }) }, ['💨', '1', 'hour clean', 'Vaping', 'F']],
-  ['a Conquered habit', { startAt: CONQUERED_START_AT }, ['💨', '2,104', 'days clean', 'Vaping', 'A+', 'Conquered']],
+  [
+    'a first day',
+    { startAt: getTimestampBefore({ hours: 1 }) },
+    ['💨', '1', 'hour clean', 'Vaping', 'F', 'Rises after the first day'],
+  ],
+  [
+    'a Conquered habit',
+    { startAt: CONQUERED_START_AT },
+    ['💨', '2,104', 'days clean', '5 years 9 months', 'Vaping', 'A+', 'Conquered'],
+  ],
 ])('holds only the emoji, duration, name and grade of %s', async (_, habit, expectedTexts) => {
   await openShareCard(habit);
 
