@@ -65,6 +65,7 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: 'Daymark uses Face ID to keep your history private.' }],
     ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
     './plugins/with-async-storage-size',
+    './plugins/with-ios-source-map',
     './plugins/with-offline-android-release',
     './plugins/with-voice-shortcuts',
     '@bacons/apple-targets',

@@ -49,6 +49,10 @@ function defineIosChecks(projectDirectory, applicationId) {
     assert.equal(targets.length, EXPECTED_TARGETS.length);
   });
 
+  it('writes a source map, which keeps debug information out of the bytecode', () => {
+    assert.deepEqual(listSettingValues(getTarget(''), 'SOURCEMAP_FILE'), ['$(DERIVED_FILE_DIR)/main.jsbundle.map']);
+  });
+
   for (const { suffix, minimumOs, directories, embeds } of EXPECTED_TARGETS) {
     it(`${applicationId}${suffix} has its deployment target, sources, App Group and embedded products`, () => {
       const target = getTarget(suffix);
