@@ -168,6 +168,14 @@ describe('Clear', () => {
 describe('records', () => {
   const records = { resets: [buildReset()], useLogs: [buildUseLog()], urges: [buildUrge()] };
 
+  it('lists every record of a full day on request', async () => {
+    await renderDay(9, { mode: 'cutback' }, { useLogs: Array.from({ length: 6 }, () => buildUseLog()) });
+
+    await press('Show 4 earlier entries');
+
+    expect(screen.getAllByRole('button', { name: /^Edit Use/ })).toHaveLength(6);
+  });
+
   it('edits a use log in place', async () => {
     const app = await renderDay(9, { mode: 'cutback' }, records);
 

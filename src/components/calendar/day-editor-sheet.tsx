@@ -75,7 +75,7 @@ export function DayEditorSheet({
       description={habit.mode === 'cutback' ? amountText : undefined}
       onClose={onClose}
     >
-      <DayRecordList habit={habit} records={records} />
+      <DayRecordList key={date} habit={habit} records={records} />
       <DayActions overview={overview} date={date} records={records} />
       <View className="flex-row items-center justify-between gap-2">
         <IconButton
