@@ -1,7 +1,6 @@
 import { readTimestamp } from '@/services/read-timestamp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-
 import { SCENARIOS } from '../scenarios/scenarios';
 import { createMemoryKeyValueStore } from '../stand-ins/key-value-store';
 import { createPreviewServices, type PreviewServices } from '../stand-ins/preview-services';

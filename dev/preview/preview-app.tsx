@@ -2,7 +2,6 @@ import { App } from '@/app';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-
 import { loadPreviewServices } from './load-preview-services';
 import { PreviewControls } from './preview-controls';
 import type { PreviewServices } from '../stand-ins/preview-services';

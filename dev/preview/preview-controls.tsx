@@ -3,7 +3,6 @@ import { readTimestamp } from '@/services/read-timestamp';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-
 import { SCENARIOS } from '../scenarios/scenarios';
 import type { PreviewServices } from '../stand-ins/preview-services';
 

@@ -1,4 +1,3 @@
-
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 import type { DateTimePickerProps } from '@/services/services';

@@ -1,4 +1,3 @@
-
 import type { Services } from '@/services/services';
 import type { KeyValueStore } from '@/storage/key-value-store';
 import { randomUUID } from 'expo-crypto';

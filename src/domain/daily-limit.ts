@@ -38,5 +38,8 @@ export function closePreviousLimits(
   const dailyLimit = getDailyLimit(habit, untilDate);
   const pastLimits = habit.previousLimits.filter((entry) => entry.untilDate < today);
   const hasEntry = pastLimits.some((entry) => entry.untilDate === untilDate);
-  return dailyLimit === null || hasEntry || isLimitCorrection ? pastLimits : [...pastLimits, { untilDate, dailyLimit }];
+  const isYesterdayCorrected = isLimitCorrection && pastLimits.length === habit.previousLimits.length;
+  return dailyLimit === null || hasEntry || isYesterdayCorrected
+    ? pastLimits
+    : [...pastLimits, { untilDate, dailyLimit }];
 }

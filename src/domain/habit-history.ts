@@ -72,3 +72,7 @@ export function buildHabitHistory(habit: Habit, records: HabitRecords): HabitHis
     lastUseDate: [...amountByDate.keys()].reduce(getLaterDate, ''),
   };
 }
+
+export function hasUseLogs(history: HabitHistory): boolean {
+  return history.amountByDate.size > 0;
+}

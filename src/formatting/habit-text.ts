@@ -1,5 +1,6 @@
 import type { Grade } from '@/domain/grade';
 import type { HabitMode } from '@/domain/schemas';
+import { countCodePoints } from '@/domain/text';
 
 /** Follows a duration. Time spent cutting back is never called clean time. */
 export function getStreakLabel(mode: HabitMode): string {
@@ -34,3 +35,10 @@ export function getCleanDayLabel(mode: HabitMode): string {
 
 /** Accompanies the F of a habit without a tracked day, so that it does not read as failure. */
 export const FIRST_DAY_GRADE_CAPTION = 'Your grade rises after your first day.';
+
+const MAX_REGULAR_NAME_LENGTH = 22;
+
+/** A long name is set in a smaller text variant, so that it wraps to fewer lines. */
+export function isLongName(name: string): boolean {
+  return countCodePoints(name) > MAX_REGULAR_NAME_LENGTH;
+}

@@ -7,6 +7,7 @@ import { HabitRemovalActions } from '@/components/habit-form/habit-removal-actio
 import { SupportFields } from '@/components/habit-form/support-fields';
 import { useHabitForm } from '@/components/habit-form/use-habit-form';
 import { useSaveHabitEdit } from '@/components/habit-form/use-save-habit-edit';
+import { hasUseLogs } from '@/domain/habit-history';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useServices } from '@/hooks/use-services';
 import type { HabitScreenProps } from '@/navigation/routes';
@@ -37,7 +38,7 @@ export function EditHabitScreen({ overview, navigation }: HabitScreenProps<'Edit
       <GoalFields
         control={control}
         storedLimit={habit.dailyLimit}
-        hasUseLogs={history.amountByDate.size > 0}
+        hasUseLogs={hasUseLogs(history)}
         hasResets={history.resets.length > 0}
       />
       <SupportFields control={control} />

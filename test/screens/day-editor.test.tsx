@@ -275,3 +275,24 @@ describe('Undo after a double tap', () => {
     expect((await app.loadStoredAppData()).dayOverrides).toEqual([]);
   });
 });
+
+describe.each([
+  ['sheet', 'Add relapse', 'Close'],
+  ['dialog', 'Clear', 'Cancel'],
+])('a %s that has captured data', (_, openName, closeName) => {
+  beforeEach(async () => {
+    await renderDay(9, { mode: 'cutback' }, { useLogs: [buildUseLog({ amount: 4 })] });
+    await press('Mark clean');
+    await press(openName);
+  });
+
+  it('hides Undo while it is open', () => {
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('offers Undo again once it is closed', async () => {
+    await press(closeName);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+});

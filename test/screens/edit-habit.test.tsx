@@ -183,7 +183,7 @@ describe('switching to Quit without use logs', () => {
   });
 
   it('keeps the counter when the user says that it was clean time', async () => {
-    expect(await chooseSwitch("I've been clean since my start")).toMatchObject([
+    expect(await chooseSwitch("I've had none: keep this counter")).toMatchObject([
       { mode: 'quit', startAt: getTimestampBefore({ days: 10 }) },
     ]);
   });

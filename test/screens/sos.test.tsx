@@ -36,7 +36,7 @@ describe('breathing', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName(expectedInstruction);
   });
 
-  it('has the right phase and remaining time after a trip to the background', async () => {
+  it('has the right phase and remaining time after returning from the background', async () => {
     const app = await renderSos();
 
     await app.resumeAt('2027-01-10T14:00:37.000-05:00');

@@ -6,9 +6,9 @@ import type { AppData, Habit } from '@/domain/schemas';
 import { readTimestamp } from '@/services/read-timestamp';
 import { createAppDataRepository } from '@/storage/app-data-repository';
 
-import { buildAppData, buildHabit } from '../fixtures/builders';
 import { advanceTimers, openHabit } from './user-actions';
 import { createFakeServices, type FakeServices, type FakeServicesOptions } from '../fakes/fake-services';
+import { buildAppData, buildHabit } from '../fixtures/builders';
 
 interface RenderAppOptions extends FakeServicesOptions {
   /** The stored data at launch. Omit it for a fresh install. */

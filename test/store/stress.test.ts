@@ -8,9 +8,9 @@ import { loadAppStore } from '@/store/load-app-store';
 import { saveLatestAppData } from '@/store/persistence-thunks';
 import { selectAppData } from '@/store/selectors';
 
-import { createFakeServices } from '../fakes/fake-services';
 import { buildTwoHabitAppData } from './test-store';
 import { commandArbitrary, runCommand } from './user-commands';
+import { createFakeServices } from '../fakes/fake-services';
 
 const STEP_COUNT = 1500;
 const SEEDS = [1, 2, 3];

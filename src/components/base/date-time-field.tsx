@@ -64,6 +64,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   const isContentVisible = useIsContentVisible();
   // The value is captured on opening, so that the passing of a minute does not reopen a system dialog.
   const [picker, setPicker] = useState<{ mode: PickerMode; initialValue: WallClock } | null>(null);
+  const [storedAt] = useState<Timestamp | null>(field.value);
   const pickedValue = field.value === null ? null : getWallClock(field.value);
   const wallClock = pickedValue ?? { date: today, time: currentTime };
 
@@ -75,7 +76,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   const handleChange = (value: WallClock): void => {
     // Confirming the same minute keeps the stored seconds and UTC offset.
     if (value.date === wallClock.date && value.time === wallClock.time) return;
-    field.onChange(changeWallClock(field.value ?? readTimestamp(clock), value, clock));
+    field.onChange(changeWallClock(storedAt ?? readTimestamp(clock), value, clock));
   };
 
   return (

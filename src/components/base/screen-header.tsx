@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { isLongName } from '@/formatting/habit-text';
+
 import { AppText } from './app-text';
 import { Emoji } from './emoji';
 import { IconButton } from './icon-button';
-
-const MAX_REGULAR_TITLE_LENGTH = 22;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -31,7 +31,7 @@ export function ScreenHeader({ title, emoji, hasCloseButton = false, action }: S
         {title !== undefined && (
           <AppText
             role="heading"
-            variant={title.length > MAX_REGULAR_TITLE_LENGTH ? 'dataStrong' : 'heading'}
+            variant={isLongName(title) ? 'dataStrong' : 'heading'}
             maxFontSizeMultiplier={1.3}
             className="shrink text-center"
           >

@@ -68,7 +68,7 @@ export function DayEditorSheet({
     getDailyLimit(habit, date),
     habit.unitLabel,
   );
-  // The sheet grows upwards, so the step buttons at its bottom stay under the thumb from one day to the next.
+  // The sheet grows upwards, so the step buttons at its bottom keep their position from one day to the next.
   return (
     <Sheet
       title={formatDate(date, 'medium')}

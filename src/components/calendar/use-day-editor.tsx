@@ -7,7 +7,9 @@ import { DayEditorSheet } from './day-editor-sheet';
 export function useDayEditor(habitId: string, onDateChange?: (date: LocalDate) => void): (date: LocalDate) => void {
   const openOverlay = useOpenOverlay();
   return (date) =>
-    openOverlay('dayEditor', (close) => (
-      <DayEditorSheet habitId={habitId} initialDate={date} onDateChange={onDateChange} onClose={close} />
-    ));
+    openOverlay(
+      'dayEditor',
+      (close) => <DayEditorSheet habitId={habitId} initialDate={date} onDateChange={onDateChange} onClose={close} />,
+      { shouldAllowUndo: true },
+    );
 }

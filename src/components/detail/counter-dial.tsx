@@ -19,7 +19,7 @@ export function CounterDial({ overview }: { overview: HabitOverview }): ReactEle
   const { formatCounterParts, formatSpokenDuration } = useFormatter();
   const { elapsedMs, progress } = useMilestoneProgress(summary);
   const color = useHabitColor(overview);
-  // A cut-back habit has one more card above the SOS button, which must stay on the first screenful.
+  // A cut-back habit has one more card above the SOS button, which must stay in the initial viewport.
   const preferredSize = useWindowDimensions().height * (habit.mode === 'quit' ? 0.295 : 0.25);
   const size = Math.max(MIN_DIAL_SIZE, Math.min(MAX_DIAL_SIZE, preferredSize));
 

@@ -1,4 +1,5 @@
 import { createHabit, applyHabitDetails, type HabitDetails } from '@/domain/habit-details';
+import { hasUseLogs } from '@/domain/habit-history';
 import { convertPassedRelapses } from '@/domain/start-change';
 import { getLocalDate } from '@/domain/time/timestamp';
 import { formatConvertedResets } from '@/formatting/habit-text';
@@ -63,20 +64,19 @@ export function useSaveHabitEdit(
       return;
     }
     // Without use logs, only the user knows whether the time so far was clean time.
-    const keepCounterActions =
-      history.amountByDate.size > 0
-        ? []
-        : [
-            {
-              label: "I've been clean since my start",
-              variant: 'secondary' as const,
-              onPress: () => saveDetails(output),
-            },
-          ];
+    const keepCounterActions = hasUseLogs(history)
+      ? []
+      : [
+          {
+            label: "I've had none: keep this counter",
+            variant: 'secondary' as const,
+            onPress: () => saveDetails(output),
+          },
+        ];
     openDialog({
       title: 'Switch to quitting?',
       message:
-        'A new clean-time counter starts now. Your time cutting back, with all its records, moves to Archived habits in Settings.',
+        '“Start quitting” begins a new clean-time counter now, and moves your time cutting back, with all its records, to Archived habits in Settings.',
       actions: [{ label: 'Start quitting', onPress: () => startQuitHabit(output.details) }, ...keepCounterActions],
     });
   };

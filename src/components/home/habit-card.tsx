@@ -9,7 +9,7 @@ import { EmojiTile } from '@/components/habit/emoji-tile';
 import { GradeBadge } from '@/components/habit/grade-badge';
 import { LogOneButton } from '@/components/habit/log-one-button';
 import { applyAlpha } from '@/formatting/color';
-import { FIRST_DAY_GRADE_CAPTION, formatSpokenGrade } from '@/formatting/habit-text';
+import { FIRST_DAY_GRADE_CAPTION, formatSpokenGrade, isLongName } from '@/formatting/habit-text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useHabitColor } from '@/hooks/use-habit-color';
 import { useTheme } from '@/hooks/use-theme';
@@ -20,8 +20,6 @@ import { useAppSelector } from '@/store/hooks';
 import { HabitCardCounter } from './habit-card-counter';
 import { HabitCardProgress } from './habit-card-progress';
 import { formatCardSubtitle } from './habit-card-subtitle';
-
-const MAX_REGULAR_NAME_LENGTH = 22;
 
 function HabitCardContent({ overview }: { overview: HabitOverview }): ReactElement {
   const { habit, summary } = overview;
@@ -54,7 +52,7 @@ function HabitCardContent({ overview }: { overview: HabitOverview }): ReactEleme
       >
         <EmojiTile emoji={habit.emoji} color={color} />
         <View className="flex-1">
-          <AppText variant={habit.name.length > MAX_REGULAR_NAME_LENGTH ? 'button' : 'heading'}>{habit.name}</AppText>
+          <AppText variant={isLongName(habit.name) ? 'button' : 'heading'}>{habit.name}</AppText>
           <AppText variant="caption" color="foregroundMuted">
             {summary.isConquered && (
               <AppText variant="captionStrong" color="conquered">

@@ -18,7 +18,7 @@ export function InsightLinks({ overview }: { overview: HabitOverview }): ReactEl
   const { percent } = useAppSelector((state) => selectUrgePassRate(state, habit.id));
   const entryCount = useAppSelector((state) => selectJournalEntries(state, habit.id).length);
   const [topTrigger] = countTriggers(history.resets);
-  const firstDayText = history.resets.length === 0 ? 'just started' : formatCount(history.resets.length, 'reset');
+  const zeroStreakText = history.resets.length === 0 ? 'just started' : formatCount(history.resets.length, 'reset');
   const noUrgesText = topTrigger ? `top: ${topTrigger.label}` : 'no urges yet';
   const params = { habitId: habit.id };
 
@@ -27,7 +27,7 @@ export function InsightLinks({ overview }: { overview: HabitOverview }): ReactEl
       <ListRow
         icon="trending-up"
         title="Streak chart"
-        value={summary.bestStreakDayCount === 0 ? firstDayText : `best ${formatDayCount(summary.bestStreakDayCount)}`}
+        value={summary.bestStreakDayCount === 0 ? zeroStreakText : `best ${formatDayCount(summary.bestStreakDayCount)}`}
         onPress={() => navigation.navigate('StreakChart', params)}
       />
       <ListRow

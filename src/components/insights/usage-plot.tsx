@@ -32,7 +32,6 @@ function createBarPath(index: number, buckets: UsageBucket[], { getX, getY }: Ch
 
 export function UsagePlot({ buckets, scale, color, selectedBucket }: UsagePlotProps): ReactElement {
   const { colors } = useTheme();
-  // The light theme's token is darkened for text, and reads as brown when it fills a bar.
   const getBarColor = ({ averageAmount, averageLimit }: UsageBucket): string =>
     averageAmount > averageLimit ? colors.overLimitFill : color;
   // Bars of one colour share a path, so the number of native views does not follow the range.

@@ -32,7 +32,7 @@ export function JournalEntryCard({ entry, history }: { entry: JournalEntry; hist
           {streakDurationMs !== null && (
             <AppText variant="data" color="link">
               {countWholeDays(streakDurationMs) === 0
-                ? 'First day'
+                ? 'Just started'
                 : `Day ${formatNumber(countWholeDays(streakDurationMs))}`}
             </AppText>
           )}

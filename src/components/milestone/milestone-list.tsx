@@ -12,7 +12,7 @@ import { getLocalDate } from '@/domain/time/timestamp';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 
-/** Earlier milestones are collapsed, so that the next one is on the first screenful. */
+/** Earlier milestones are collapsed, so that the next one is in the initial viewport. */
 const MAX_VISIBLE_REACHED_COUNT = 5;
 
 function NextMilestoneProgress({ summary }: { summary: HabitSummary }): ReactElement {

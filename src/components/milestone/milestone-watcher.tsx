@@ -30,13 +30,13 @@ export function MilestoneWatcher(): null {
 
   const openCelebration = useEffectEvent((celebratedOverview: HabitOverview) => {
     const habitId = celebratedOverview.habit.id;
-    const hasSeenReminder = (): boolean =>
+    const isReminderMilestoneSeen = (): boolean =>
       selectMilestonesSeen(store.getState(), habitId).some(
         ({ milestoneKey }) => milestoneKey === BACKUP_REMINDER_MILESTONE_KEY,
       );
-    const hadSeenReminder = hasSeenReminder();
+    const wasReminderMilestoneSeen = isReminderMilestoneSeen();
     store.dispatch(markMilestonesSeen({ habitId, now: selectNow(store.getState()) }));
-    const hasBackupReminder = !hadSeenReminder && hasSeenReminder();
+    const hasBackupReminder = !wasReminderMilestoneSeen && isReminderMilestoneSeen();
     haptics.play('success');
     openOverlay('celebration', (close) => (
       <Celebration overview={celebratedOverview} hasBackupReminder={hasBackupReminder} onClose={close} />

@@ -11,11 +11,10 @@ import { useActiveTask } from '@/hooks/use-active-task';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDiscardDialog } from '@/hooks/use-dialog';
-import { useAppSelector } from '@/store/hooks';
-import { selectToast } from '@/store/selectors';
 
 import { Backdrop } from './backdrop';
 import { useRevealFocusedInput } from './use-reveal-focused-input';
+import { useVisibleToast } from './use-visible-toast';
 
 const SPRING_CONFIG = { damping: 34, stiffness: 340, mass: 1, overshootClamping: true };
 
@@ -50,7 +49,7 @@ export function Sheet({ title, description, isDirty = false, onClose, children }
   const confirmDiscard = useDiscardDialog();
   const requestClose = (): void => (isDirty ? confirmDiscard(onClose) : onClose());
   const { scrollViewRef, contentRef } = useRevealFocusedInput();
-  const hasToast = useAppSelector((state) => selectToast(state) !== null);
+  const hasToast = useVisibleToast() !== null;
   useActiveTask();
   useAndroidBack(requestClose);
   useAnnouncement(title);

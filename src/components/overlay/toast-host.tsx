@@ -3,13 +3,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
-import { useIsContentVisible } from '@/hooks/use-is-content-visible';
 import { useHasOpenOverlay } from '@/hooks/use-overlays';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHasToastAppeared, selectToast } from '@/store/selectors';
 import { dismissToast, markToastAppeared, type ToastContent } from '@/store/ui-slice';
 
 import { ToastCard } from './toast-card';
+import { useVisibleToast } from './use-visible-toast';
 
 const DURATION_MS: Record<ToastContent['kind'], number> = { undo: 8000, error: 8000, success: 4000 };
 const MARGIN = 8;
@@ -20,14 +20,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 /**
  * Shows the store's toast above the tab bar or a footer, or at the top while an overlay is open. A toast waits while
- * the content is hidden, but once it has appeared its timer keeps running.
+ * it is withheld, but once it has appeared its timer keeps running.
  */
 export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElement {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const toast = useAppSelector(selectToast);
   const hasAppeared = useAppSelector(selectHasToastAppeared);
-  const visibleToast = useIsContentVisible() ? toast : null;
+  const visibleToast = useVisibleToast();
   const position = useHasOpenOverlay() ? 'top' : 'bottom';
   const topOffset = insets.top + MARGIN;
   const bottomOffset = Math.max(insets.bottom + TAB_BAR_HEIGHT, footerHeight) + MARGIN;

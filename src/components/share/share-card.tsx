@@ -78,7 +78,7 @@ function ShareCardContent({ overview }: { overview: HabitOverview }): ReactEleme
 
 /** The view that is captured. It is opaque, and follows neither the theme nor the system text size. */
 export function ShareCard({ overview, ref }: { overview: HabitOverview; ref: Ref<View> }): ReactElement {
-  // Gold turns grey over navy, so its card has the darker ground.
+  // Gold turns grey over navy, so its card has the darker background.
   const backgroundColor = THEME_COLORS.dark[overview.summary.isConquered ? 'background' : 'card'];
   return (
     <View ref={ref} collapsable={false} style={{ ...SHARE_CARD_SIZE, backgroundColor }}>

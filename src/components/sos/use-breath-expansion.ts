@@ -16,7 +16,7 @@ export function useBreathExpansion({ cycleIndex, phase, remainingSecondCount }: 
 
   const animatePhase = useEffectEvent(() => {
     const { from, to } = EXPANSION_RANGES[phase.name];
-    // After a trip to the background, the phase may already be partly over.
+    // After returning from the background, the phase may already be partly over.
     expansion.set(to + ((from - to) * remainingSecondCount) / phase.secondCount);
     expansion.set(
       withTiming(to, {

@@ -16,7 +16,7 @@ export interface BreathingSession {
   restart: () => void;
 }
 
-/** A session that starts on mount. It counts the clock's own seconds, so it is right after a trip to the background. */
+/** A session that starts on mount. It counts the clock's own seconds, so it is right after returning from the background. */
 export function useBreathingSession(): BreathingSession {
   const currentSecond = useAppSelector((state) => Math.floor(getEpochMs(selectNow(state)) / MS_PER_SECOND));
   const [startSecond, setStartSecond] = useState(currentSecond);

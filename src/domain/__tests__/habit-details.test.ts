@@ -40,3 +40,15 @@ it('ends an entry from before the clock was set back, so that the new limit appl
 
   expect(changeLimit(habitWithFutureEntry, 2).previousLimits).toEqual([{ untilDate: '2027-01-09', dailyLimit: 5 }]);
 });
+
+it('keeps an earlier limit when a newer one is corrected after travel west', () => {
+  const habitChangedTomorrow = {
+    ...habit,
+    dailyLimit: 3,
+    previousLimits: [{ untilDate: '2027-01-10', dailyLimit: 5 }],
+  };
+
+  expect(changeLimit(habitChangedTomorrow, 2, true).previousLimits).toEqual([
+    { untilDate: '2027-01-09', dailyLimit: 5 },
+  ]);
+});
