@@ -9,7 +9,7 @@ const colors = Object.fromEntries(
 const borderRadius = Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`]));
 
 export default {
-  content: { relative: true, files: ['./src/**/*.{ts,tsx}', './dev/{preview,stand-ins}/*.tsx'] },
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: { extend: { colors, borderRadius } },
