@@ -1,6 +1,6 @@
 import { App } from '@/app';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { loadPreviewServices } from './load-preview-services';
 import { PreviewControls } from './preview-controls';
@@ -19,15 +19,26 @@ export function PreviewApp(): ReactElement | null {
 
   if (!services) return null;
   return (
-    <View className={isFramed ? 'flex-1 flex-row items-center justify-center gap-10 bg-[#2A2F3E] p-5' : 'flex-1'}>
-      <View
-        className={
-          isFramed ? 'h-full max-h-[844px] w-[390px] overflow-hidden rounded-[28px] border border-black' : 'flex-1'
-        }
-      >
+    <View style={isFramed ? styles.page : styles.fill}>
+      <View style={isFramed ? styles.frame : styles.fill}>
         <App key={launchIndex} services={services} />
       </View>
       {isFramed && <PreviewControls services={services} onRelaunch={() => setLaunchIndex(launchIndex + 1)} />}
     </View>
   );
 }
+
+// Tailwind scans only src/, so that no preview class reaches the release.
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 40,
+    padding: 20,
+    backgroundColor: '#2A2F3E',
+  },
+  frame: { width: 390, height: '100%', maxHeight: 844, overflow: 'hidden', borderRadius: 28 },
+});

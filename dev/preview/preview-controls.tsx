@@ -1,25 +1,20 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@/domain/time/units';
 import { readTimestamp } from '@/services/read-timestamp';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { StyleSheet, Text, TouchableOpacity, View } from 'react-native';
 
 import { SCENARIOS } from '../scenarios/scenarios';
 import type { PreviewServices } from '../stand-ins/preview-services';
 
 function ControlGroup({ title, controls }: { title: string; controls: Record<string, () => void> }): ReactElement {
   return (
-    <View className="gap-2">
-      <Text className="text-xs font-semibold uppercase tracking-widest text-slate-300">{title}</Text>
-      <View className="flex-row flex-wrap gap-2">
+    <View style={styles.group}>
+      <Text style={styles.groupTitle}>{title}</Text>
+      <View style={styles.row}>
         {Object.entries(controls).map(([label, onPress]) => (
-          <Pressable
-            key={label}
-            role="button"
-            onPress={onPress}
-            className="rounded-lg bg-slate-600 px-3 py-2 active:opacity-60"
-          >
-            <Text className="text-sm text-white">{label}</Text>
-          </Pressable>
+          <TouchableOpacity key={label} role="button" onPress={onPress} style={styles.button}>
+            <Text style={styles.buttonLabel}>{label}</Text>
+          </TouchableOpacity>
         ))}
       </View>
     </View>
@@ -43,8 +38,8 @@ export function PreviewControls({
   };
 
   return (
-    <View className="w-64 gap-6">
-      <Text className="text-lg font-semibold text-white">Preview controls</Text>
+    <View style={styles.panel}>
+      <Text style={styles.title}>Preview controls</Text>
       <ControlGroup
         title="Data"
         controls={{
@@ -75,3 +70,13 @@ export function PreviewControls({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { width: 256, gap: 24 },
+  title: { fontSize: 18, fontWeight: '600', color: 'white' },
+  group: { gap: 8 },
+  groupTitle: { fontSize: 12, fontWeight: '600', letterSpacing: 1, textTransform: 'uppercase', color: '#CBD5E1' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 8, backgroundColor: '#475569' },
+  buttonLabel: { fontSize: 14, color: 'white' },
+});

@@ -1,8 +1,0 @@
-import type { Config } from 'tailwindcss';
-
-import appConfig from '../tailwind.config';
-
-export default {
-  ...appConfig,
-  content: { relative: true, files: ['../src/**/*.{ts,tsx}', './preview/*.tsx'] },
-} satisfies Config;
